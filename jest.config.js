@@ -1,0 +1,33 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = [
+  '@react-native-async-storage',
+  '@shopify/flash-list',
+  'fast-check',
+  'pure-rand',
+].join('|');
+
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+);
+
+// *.test.ts files import no React Native and run once. *.test.tsx files run on both platforms.
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transformIgnorePatterns,
+};
+
+const platformProjects = ['android', 'ios'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns,
+}));
+
+module.exports = { testTimeout: 120000, projects: [nodeProject, ...platformProjects] };

@@ -1,0 +1,30 @@
+export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Equivalent to Map.groupBy, which Node 20 lacks. */
+export function groupBy<T, K>(items: Iterable<T>, getKey: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][] {
+  const chunks: T[][] = [];
+  for (let index = 0; index < items.length; index += chunkSize) {
+    chunks.push(items.slice(index, index + chunkSize));
+  }
+  return chunks;
+}
+
+/** Returns `items` with the item that has `newItem.id` replaced, or with `newItem` appended. */
+export function upsertById<T extends { id: string }>(items: readonly T[], newItem: T): T[] {
+  return items.some((item) => item.id === newItem.id)
+    ? items.map((item) => (item.id === newItem.id ? newItem : item))
+    : [...items, newItem];
+}

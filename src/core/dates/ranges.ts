@@ -1,0 +1,71 @@
+import type { DateRange, IsoDate } from '../schema';
+import { shiftDate } from './calendar';
+
+export interface PeriodBounds {
+  periodStart: IsoDate;
+  periodEnd: IsoDate;
+}
+
+export function getPeriodRange({ periodStart, periodEnd }: PeriodBounds): DateRange {
+  return { startDate: periodStart, endDate: periodEnd };
+}
+
+export function compareDates(left: IsoDate, right: IsoDate): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+export function getMinDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left < right ? left : right;
+}
+
+export function getMaxDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left > right ? left : right;
+}
+
+export function containsDate(range: DateRange, date: IsoDate): boolean {
+  return range.startDate <= date && date <= range.endDate;
+}
+
+export function containsRange(outer: DateRange, inner: DateRange): boolean {
+  return outer.startDate <= inner.startDate && inner.endDate <= outer.endDate;
+}
+
+/** Returns null when the ranges share no day. */
+export function intersectRanges(left: DateRange, right: DateRange): DateRange | null {
+  const startDate = getMaxDate(left.startDate, right.startDate);
+  const endDate = getMinDate(left.endDate, right.endDate);
+  return startDate <= endDate ? { startDate, endDate } : null;
+}
+
+/** Returns the parts of `range` outside `excludedRanges`, which must be in date order. */
+export function subtractRanges(
+  range: DateRange,
+  excludedRanges: readonly DateRange[],
+): DateRange[] {
+  const parts: DateRange[] = [];
+  let startDate = range.startDate;
+  for (const excluded of excludedRanges) {
+    if (excluded.endDate < startDate || excluded.startDate > range.endDate) continue;
+    if (startDate < excluded.startDate) {
+      parts.push({ startDate, endDate: shiftDate(excluded.startDate, -1) });
+    }
+    startDate = shiftDate(excluded.endDate, 1);
+  }
+  if (startDate <= range.endDate) parts.push({ startDate, endDate: range.endDate });
+  return parts;
+}
+
+/** Joins adjacent ranges. `ranges` must be in date order and must not overlap. */
+export function mergeAdjacentRanges(ranges: readonly DateRange[]): DateRange[] {
+  const mergedRanges: DateRange[] = [];
+  for (const range of ranges) {
+    const previous = mergedRanges.at(-1);
+    if (previous && shiftDate(previous.endDate, 1) === range.startDate) {
+      previous.endDate = range.endDate;
+    } else {
+      mergedRanges.push({ ...range });
+    }
+  }
+  return mergedRanges;
+}

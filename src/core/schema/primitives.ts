@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { isKnownCurrency } from '../money/currencies';
+
+/** A local calendar date, `YYYY-MM-DD`. String order is date order. */
+export type IsoDate = string;
+/** A calendar month, `YYYY-MM`. */
+export type IsoMonth = string;
+/** An integer amount in the currency's smallest ISO 4217 unit. */
+export type MinorUnits = number;
+
+export const SCHEMA_VERSION = 1;
+export const MAX_AMOUNT: MinorUnits = 10_000_000_000;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 1000;
+
+export const idSchema = z.string().min(1).max(200);
+export const dateSchema = z.iso
+  .date('Choose a real date.')
+  .regex(/^(19|20|21)/, 'Choose a year from 1900 to 2199.');
+export const timestampSchema = z.iso.datetime({ offset: true });
+export const currencySchema = z.string().refine(isKnownCurrency, 'Choose a known currency.');
+
+export const positiveAmountSchema = z
+  .int('Enter an amount.')
+  .min(1, 'Enter an amount above zero.')
+  .max(MAX_AMOUNT, 'This amount is too large.');
+
+export const shortTextSchema = z
+  .string()
+  .trim()
+  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+
+export const noteSchema = z
+  .string()
+  .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`);
+
+export const dateRangeSchema = z
+  .object({ startDate: dateSchema, endDate: dateSchema })
+  .refine((range) => range.startDate <= range.endDate, {
+    path: ['endDate'],
+    error: 'The last day cannot be before the first day.',
+  });
+
+/** Both `startDate` and `endDate` are inclusive. */
+export type DateRange = z.infer<typeof dateRangeSchema>;

@@ -1,0 +1,15 @@
+import type { z } from 'zod';
+
+import { createFailure, createSuccess, type Result } from '../result';
+
+/** Parses `input` with `schema` and reports the first issue as an `invalidField` error. */
+export function validateInput<T>(schema: z.ZodType<T>, input: unknown): Result<T> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return createSuccess(parsed.data);
+  const [issue] = parsed.error.issues;
+  return createFailure({
+    code: 'invalidField',
+    field: issue?.path.join('.') ?? '',
+    message: issue?.message ?? '',
+  });
+}
