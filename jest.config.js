@@ -16,7 +16,7 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleWarnings.ts'],
   transformIgnorePatterns,
 };
 
@@ -26,7 +26,7 @@ const platformProjects = ['android', 'ios'].map((platform) => ({
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleWarnings.ts', '<rootDir>/test/setup.ts'],
   transformIgnorePatterns,
 }));
 
