@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/tokens';
+import { FIXED_BOX_MAX_FONT_SCALE } from '../../constants/typography';
+import { shiftMonth } from '../../core/dates/calendar';
+import type { IsoDate, IsoMonth } from '../../core/schema';
+import { useCurrentDate, useSettings } from '../../hooks/useAppData';
+import { SwipeArea } from '../SwipeArea';
+import { Text } from '../Text';
+import { type DateLimits, isWithinLimits } from './dateLimits';
+import { DayCell, type DayDecoration } from './DayCell';
+import { listMonthWeeks, listWeekdayNames } from './monthLayout';
+import { MonthStepper } from './MonthStepper';
+
+interface MonthGridProps extends DateLimits {
+  month: IsoMonth;
+  onMonthChange: (month: IsoMonth) => void;
+  onDayPress: (date: IsoDate) => void;
+  selectedDate?: IsoDate;
+  getDayDecoration?: (date: IsoDate) => DayDecoration;
+}
+
+/** A month of days with arrows, swiping and a jump to any month. Days outside the limits are disabled. */
+export function MonthGrid({
+  month,
+  onMonthChange,
+  onDayPress,
+  selectedDate,
+  getDayDecoration,
+  ...limits
+}: MonthGridProps): ReactElement {
+  const { weekStart } = useSettings();
+  const currentDate = useCurrentDate();
+
+  function handleSwipe(offset: number): void {
+    const newMonth = shiftMonth(month, offset);
+    if (isWithinLimits(newMonth, limits)) onMonthChange(newMonth);
+  }
+
+  function renderCell(date: IsoDate | null, columnIndex: number): ReactElement {
+    if (!date) return <View key={columnIndex} style={styles.column} />;
+    return (
+      <DayCell
+        key={columnIndex}
+        date={date}
+        isCurrentDate={date === currentDate}
+        isSelected={date === selectedDate}
+        disabled={!isWithinLimits(date, limits)}
+        onPress={onDayPress}
+        {...getDayDecoration?.(date)}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <MonthStepper month={month} onChange={onMonthChange} {...limits} />
+      <SwipeArea testID="month-swipe" onSwipe={handleSwipe}>
+        <View aria-hidden style={[styles.row, styles.weekdayRow]}>
+          {listWeekdayNames(weekStart).map((name) => (
+            <Text
+              key={name}
+              variant="footnote"
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={FIXED_BOX_MAX_FONT_SCALE}
+              style={styles.column}
+            >
+              {name.slice(0, 3)}
+            </Text>
+          ))}
+        </View>
+        {listMonthWeeks(month, weekStart).map((week, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {week.map(renderCell)}
+          </View>
+        ))}
+      </SwipeArea>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  weekdayRow: { paddingVertical: SPACING.xs },
+  column: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { DURATION_MS, RADIUS, SPACING } from '../../constants/tokens';
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { Pressable } from '../Pressable';
+import { Text } from '../Text';
+
+interface SwitchRowProps {
+  label: string;
+  caption?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+const THUMB_SIZE = 20;
+const THUMB_INSET = 5;
+const THUMB_TRAVEL = 22;
+
+export function SwitchRow({
+  label,
+  caption,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATION_MS.short }) },
+    ],
+  }));
+  return (
+    <Pressable
+      accessibilityRole="switch"
+      accessibilityLabel={label}
+      accessibilityHint={caption}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.labels}>
+        <Text variant="label">{label}</Text>
+        {caption ? (
+          <Text variant="caption" color="muted">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * THUMB_INSET,
+    padding: THUMB_INSET,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
+  },
+  checkedTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+}));

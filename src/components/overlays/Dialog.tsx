@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Dialog as PaperDialog } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { DURATION_MS, RADIUS, SPACING } from '../../constants/tokens';
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { Text } from '../Text';
+import { Overlay } from './Overlay';
+import { OverlayScrollView } from './OverlayScrollView';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Handles the back button and a tap outside. Without it the dialog cannot be dismissed. */
+  onClose?: () => void;
+  /** Buttons, stacked below the content. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+const ENTERING_ANIMATION = FadeIn.duration(DURATION_MS.short);
+
+/** Open while it is mounted. For a question without fields, use `useDialogs`. */
+export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Overlay>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <Animated.View entering={ENTERING_ANIMATION} style={styles.viewport}>
+          <PaperDialog
+            visible
+            dismissable={onClose !== undefined}
+            onDismiss={onClose}
+            style={styles.dialog}
+            testID="dialog"
+          >
+            <View style={styles.body}>
+              <OverlayScrollView>
+                <View style={styles.text}>
+                  <Text variant="heading" align="center" accessibilityRole="header">
+                    {title}
+                  </Text>
+                  {message ? (
+                    <Text color="muted" align="center">
+                      {message}
+                    </Text>
+                  ) : null}
+                </View>
+                {children}
+                {actions ? <View style={styles.actions}>{actions}</View> : null}
+              </OverlayScrollView>
+            </View>
+          </PaperDialog>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  viewport: { flex: 1 },
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '94%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: RADIUS.hero,
+    backgroundColor: colors.surface,
+  },
+  body: { flexShrink: 1, marginBottom: SPACING.xs },
+  text: { gap: SPACING.sm },
+  actions: { gap: SPACING.sm, marginTop: SPACING.xs },
+}));
