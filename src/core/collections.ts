@@ -28,3 +28,21 @@ export function upsertById<T extends { id: string }>(items: readonly T[], newIte
     ? items.map((item) => (item.id === newItem.id ? newItem : item))
     : [...items, newItem];
 }
+
+/** Returns a copy of `map` with `items` set, or `map` itself when `items` is empty. */
+export function mergeIntoMap<K, T>(
+  map: ReadonlyMap<K, T>,
+  items: readonly T[],
+  getKey: (item: T) => K,
+): ReadonlyMap<K, T> {
+  if (items.length === 0) return map;
+  const mergedMap = new Map(map);
+  for (const item of items) mergedMap.set(getKey(item), item);
+  return mergedMap;
+}
+
+export function omitKey<K, T>(map: ReadonlyMap<K, T>, key: K): ReadonlyMap<K, T> {
+  const remainingMap = new Map(map);
+  remainingMap.delete(key);
+  return remainingMap;
+}

@@ -26,6 +26,8 @@ export const pendingActionSchema = z.object({
   helperId: idSchema,
   date: dateSchema,
   status: z.literal('present'),
+  /** The time of the tap, which keeps it from overwriting a later edit. */
+  createdAt: timestampSchema.optional(),
 });
 
 export type AttendanceEntry = z.infer<typeof attendanceEntrySchema>;

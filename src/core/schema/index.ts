@@ -8,3 +8,4 @@ export * from './primitives';
 export * from './salaryRecord';
 export * from './settings';
 export * from './validateInput';
+export * from './widgetSnapshot';

@@ -1,0 +1,65 @@
+import { shiftDate } from '../dates/calendar';
+import { containsDate, getMinDate, intersectRanges, subtractRanges } from '../dates/ranges';
+import { type DateRange, type Helper, type IsoDate, MAX_DATE } from '../schema';
+
+export function isEmployedOn(helper: Helper, date: IsoDate): boolean {
+  return (
+    date >= helper.startDate &&
+    (helper.endDate === null || date <= helper.endDate) &&
+    !helper.inactiveRanges.some((range) => containsDate(range, date))
+  );
+}
+
+/** Runs to `endDate` or `currentDate`, whichever is earlier. Inverted before the start date. */
+export function getEmploymentRange(helper: Helper, currentDate: IsoDate): DateRange {
+  return {
+    startDate: helper.startDate,
+    endDate: getMinDate(helper.endDate ?? currentDate, currentDate),
+  };
+}
+
+/** Narrows `range` to its first and last employed day up to `currentDate`; null if it has none. */
+export function clipToEmployment(
+  helper: Helper,
+  range: DateRange,
+  currentDate: IsoDate,
+): DateRange | null {
+  const boundedRange = intersectRanges(range, getEmploymentRange(helper, currentDate));
+  const employedParts = boundedRange ? subtractRanges(boundedRange, helper.inactiveRanges) : [];
+  const firstPart = employedParts[0];
+  const lastPart = employedParts.at(-1);
+  return firstPart && lastPart
+    ? { startDate: firstPart.startDate, endDate: lastPart.endDate }
+    : null;
+}
+
+/** Archives the helper. A `lastWorkingDay` inside a gap moves back to the day before that gap. */
+export function endEmployment(helper: Helper, lastWorkingDay: IsoDate): Helper {
+  const gap = helper.inactiveRanges.find((range) => containsDate(range, lastWorkingDay));
+  const endDate = gap ? shiftDate(gap.startDate, -1) : lastWorkingDay;
+  const inactiveRanges = helper.inactiveRanges.filter((range) => range.endDate < endDate);
+  return { ...helper, archived: true, endDate, inactiveRanges };
+}
+
+/** Restores the helper. The days between `helper.endDate` and `returnDate` become a gap. */
+export function resumeEmployment(helper: Helper, returnDate: IsoDate): Helper {
+  const restoredHelper = { ...helper, archived: false, endDate: null };
+  if (helper.endDate === null) return restoredHelper;
+  const gap = { startDate: shiftDate(helper.endDate, 1), endDate: shiftDate(returnDate, -1) };
+  return gap.startDate <= gap.endDate
+    ? { ...restoredHelper, inactiveRanges: [...helper.inactiveRanges, gap] }
+    : restoredHelper;
+}
+
+/** Lists the ranges that a later start date or an earlier end date removes from the employment. */
+export function listExcludedRanges(previous: Helper, { startDate, endDate }: Helper): DateRange[] {
+  const previousEndDate = previous.endDate ?? MAX_DATE;
+  const ranges: DateRange[] = [];
+  if (startDate > previous.startDate) {
+    ranges.push({ startDate: previous.startDate, endDate: shiftDate(startDate, -1) });
+  }
+  if (endDate !== null && endDate < previousEndDate) {
+    ranges.push({ startDate: shiftDate(endDate, 1), endDate: previousEndDate });
+  }
+  return ranges;
+}

@@ -1,0 +1,33 @@
+import { memoizeByIdentity } from '../memoize';
+import type { IsoDate, Ledger, SalaryRecordSummary } from '../schema';
+import { getPaymentStatus, listUnassignedPayments } from './payments';
+
+/** The open adjustments, the kept payments, and the records that are not paid exactly. */
+const getUnsettledItems = memoizeByIdentity((ledger: Ledger): Ledger => ({
+  helperId: ledger.helperId,
+  adjustments: ledger.adjustments.filter((adjustment) => adjustment.state === 'open'),
+  payments: listUnassignedPayments(ledger),
+  salaryRecords: ledger.salaryRecords.filter(
+    (record) => getPaymentStatus(ledger, record.id).paidAmount !== record.net,
+  ),
+}));
+
+/** Lists the records that end on or after `date`, in time proportional to their number. */
+export function listRecordsSince(ledger: Ledger, date: IsoDate): SalaryRecordSummary[] {
+  const { salaryRecords } = ledger;
+  return salaryRecords.slice(salaryRecords.findLastIndex((record) => record.periodEnd < date) + 1);
+}
+
+/**
+ * Returns `ledger` without the settled history before `date`, which cannot affect a later salary
+ * or amount due. This keeps the cost of a report independent of the length of the history.
+ */
+export function trimLedger(ledger: Ledger, date: IsoDate): Ledger {
+  const unsettled = getUnsettledItems(ledger);
+  const salaryRecords = [
+    ...unsettled.salaryRecords.filter((record) => record.periodEnd < date),
+    ...listRecordsSince(ledger, date),
+  ];
+  const payments = salaryRecords.flatMap((record) => getPaymentStatus(ledger, record.id).payments);
+  return { ...unsettled, salaryRecords, payments: [...payments, ...unsettled.payments] };
+}

@@ -1,0 +1,101 @@
+import { getMonth, getMonthRange, getWeekRange, shiftDate } from '../dates/calendar';
+import {
+  containsDate,
+  getMaxDate,
+  getMinDate,
+  intersectRanges,
+  subtractRanges,
+} from '../dates/ranges';
+import { clipToEmployment, getEmploymentRange } from '../helpers/employment';
+import { getPayTermsOn } from '../helpers/payTerms';
+import type { DateRange, Helper, IsoDate, WeekStart } from '../schema';
+import { type ClosedRanges, getLastClosedDate, listClosedRanges } from './closedRanges';
+
+export interface PeriodContext {
+  closedRanges: ClosedRanges;
+  weekStart: WeekStart;
+  currentDate: IsoDate;
+}
+
+/** Narrows `range` to the consecutive days around `date` that share its pay type. */
+function clipToPayType(helper: Helper, range: DateRange, date: IsoDate): DateRange {
+  const { previousPayTerms } = helper;
+  let { startDate, endDate } = range;
+  previousPayTerms.forEach((terms, index) => {
+    const nextTerms = previousPayTerms[index + 1] ?? helper;
+    if (terms.payType === nextTerms.payType) return;
+    if (terms.endDate < date) startDate = getMaxDate(startDate, shiftDate(terms.endDate, 1));
+    else endDate = getMinDate(endDate, terms.endDate);
+  });
+  return { startDate, endDate };
+}
+
+/**
+ * Returns the pay period that contains `date`, cut at any change of pay type: a week, a calendar
+ * month, or `dailyRange` under daily pay, which defaults to the calendar month.
+ */
+export function getPayPeriod(
+  helper: Helper,
+  date: IsoDate,
+  weekStart: WeekStart,
+  dailyRange?: DateRange,
+): DateRange {
+  const { payType } = getPayTermsOn(helper, date);
+  if (payType === 'weekly') return clipToPayType(helper, getWeekRange(date, weekStart), date);
+  if (payType === 'daily' && dailyRange) return clipToPayType(helper, dailyRange, date);
+  return clipToPayType(helper, getMonthRange(getMonth(date)), date);
+}
+
+/** Lists the pay periods that share a day with `range`. Daily pay uses `range` itself. */
+function listPayPeriods(helper: Helper, range: DateRange, weekStart: WeekStart): DateRange[] {
+  let period = getPayPeriod(helper, range.startDate, weekStart, range);
+  const periods = [period];
+  while (period.endDate < range.endDate) {
+    period = getPayPeriod(helper, shiftDate(period.endDate, 1), weekStart, range);
+    periods.push(period);
+  }
+  return periods;
+}
+
+/** Lists the parts of `range` that no saved record covers, clipped to employment and today. */
+export function listOpenParts(
+  helper: Helper,
+  range: DateRange,
+  { closedRanges, currentDate }: PeriodContext,
+): DateRange[] {
+  return subtractRanges(range, listClosedRanges(closedRanges, helper.id))
+    .map((part) => clipToEmployment(helper, part, currentDate))
+    .filter((part) => part !== null);
+}
+
+/** Lists the open parts of the helper's pay periods that end in `range`, oldest first. */
+export function listOpenPeriods(
+  helper: Helper,
+  range: DateRange,
+  context: PeriodContext,
+): DateRange[] {
+  const employedRange = intersectRanges(range, getEmploymentRange(helper, context.currentDate));
+  if (!employedRange) return [];
+  return listPayPeriods(helper, employedRange, context.weekStart)
+    .flatMap((period) => listOpenParts(helper, period, context))
+    .filter((period) => containsDate(range, period.endDate));
+}
+
+/** Returns the open part of the pay period that contains today or the last working day. */
+export function getCurrentOpenPeriod(helper: Helper, context: PeriodContext): DateRange | null {
+  const { endDate } = getEmploymentRange(helper, context.currentDate);
+  const payPeriod = getPayPeriod(helper, endDate, context.weekStart);
+  return listOpenParts(helper, payPeriod, context).at(-1) ?? null;
+}
+
+/** Returns the day after the newest saved record, or the start date when there is none. */
+export function getDateAfterLastClose(helper: Helper, closedRanges: ClosedRanges): IsoDate {
+  const lastClosedDate = getLastClosedDate(closedRanges, helper.id);
+  return lastClosedDate === null ? helper.startDate : shiftDate(lastClosedDate, 1);
+}
+
+/** Returns the date from which new pay terms apply by default: the current period's first open day. */
+export function getDefaultEffectiveDate(helper: Helper, context: PeriodContext): IsoDate {
+  const { startDate } = getPayPeriod(helper, context.currentDate, context.weekStart);
+  return getMaxDate(startDate, getDateAfterLastClose(helper, context.closedRanges));
+}

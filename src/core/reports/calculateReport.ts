@@ -1,0 +1,90 @@
+import { getLoadedValue } from '../appData';
+import { DAYS_PER_WEEK, extendToWholeMonths, shiftDate } from '../dates/calendar';
+import { compareDates } from '../dates/ranges';
+import { addSalaryRecord } from '../ledger/closing';
+import { getPaymentStatus, type PaymentStatus } from '../ledger/payments';
+import { listRecordsSince, trimLedger } from '../ledger/trimLedger';
+import type { RecoveryChoices } from '../salary/allocateAdjustments';
+import type { Salary } from '../salary/calculateSalary';
+import type { DateRange, Helper, Ledger, SalaryRecord, SalaryRecordSummary } from '../schema';
+import { calculatePeriodSalary, type ReportData } from './calculatePeriodSalary';
+import type { HelperPeriods, ReportScope } from './reportPeriods';
+
+interface ReportItemBase {
+  helper: Helper;
+  currency: string;
+  paymentStatus: PaymentStatus;
+}
+
+export interface OpenReportItem extends ReportItemBase {
+  salaryRecordId: null;
+  breakdown: Salary;
+}
+
+export interface ClosedReportItem extends ReportItemBase {
+  salaryRecordId: string;
+  breakdown: SalaryRecord;
+}
+
+/** One helper's pay for one period. */
+export type ReportItem = OpenReportItem | ClosedReportItem;
+
+/**
+ * Calculates `periods` as if they were closed in order, so that an adjustment counts once and
+ * closing them all gives exactly these amounts. `choices` apply to each period.
+ */
+export function calculateOpenItems(
+  data: ReportData,
+  helper: Helper,
+  periods: readonly DateRange[],
+  choices?: RecoveryChoices,
+): OpenReportItem[] {
+  const [firstPeriod] = periods;
+  if (!firstPeriod) return [];
+  const { currency } = data.settings;
+  // Records of the same month share its leave allowance, and those of the same week its instalment.
+  const relevantDate = shiftDate(extendToWholeMonths(firstPeriod).startDate, -DAYS_PER_WEEK);
+  let ledger = trimLedger(getLoadedValue(data.ledgers, helper.id), relevantDate);
+
+  return periods.map((period) => {
+    const breakdown = calculatePeriodSalary(data, helper, ledger, period, choices);
+    const id = `provisional/${period.startDate}`;
+    ledger = addSalaryRecord(helper, ledger, breakdown, { id, currency });
+    const paymentStatus = getPaymentStatus(ledger, id);
+    return { helper, currency, paymentStatus, salaryRecordId: null, breakdown };
+  });
+}
+
+export function createClosedItem(
+  helper: Helper,
+  ledger: Ledger,
+  record: SalaryRecord,
+): ClosedReportItem {
+  const { id, currency } = record;
+  const paymentStatus = getPaymentStatus(ledger, id);
+  return { helper, currency, paymentStatus, salaryRecordId: id, breakdown: record };
+}
+
+/** Lists the saved records that a report with `scope` shows. */
+export function listScopeRecords(ledger: Ledger, scope: ReportScope): SalaryRecordSummary[] {
+  if (scope.kind !== 'range') return [];
+  const { startDate, endDate } = scope.range;
+  return listRecordsSince(ledger, startDate).filter((record) => record.periodEnd <= endDate);
+}
+
+/** Returns the items in the order of `helperPeriods`, and each helper's in date order. */
+export function calculateReport(
+  data: ReportData,
+  helperPeriods: readonly HelperPeriods[],
+  scope: ReportScope,
+): ReportItem[] {
+  return helperPeriods.flatMap(({ helper, periods }) => {
+    const ledger = getLoadedValue(data.ledgers, helper.id);
+    const closedItems = listScopeRecords(ledger, scope).map(({ id }) =>
+      createClosedItem(helper, ledger, getLoadedValue(data.salaryRecords, id)),
+    );
+    return [...closedItems, ...calculateOpenItems(data, helper, periods)].sort((left, right) =>
+      compareDates(left.breakdown.periodStart, right.breakdown.periodStart),
+    );
+  });
+}

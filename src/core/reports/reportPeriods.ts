@@ -1,0 +1,69 @@
+import type { AttendanceDays } from '../attendance/attendanceDay';
+import {
+  excludeUntrackedDays,
+  listAllOpenPeriods,
+  listDuePeriods,
+  listPeriodsSinceLastClose,
+  listRangesBeforeCreation,
+} from '../periods/duePeriods';
+import { listOpenPeriods, type PeriodContext } from '../periods/payPeriods';
+import type { DateRange, Helper, IsoDate } from '../schema';
+import { listRequiredDates } from './calculatePeriodSalary';
+
+/**
+ * Which periods a report shows.
+ * - `range`: the open periods and saved records that end in it. Daily pay uses the range itself.
+ * - `due`: the periods that have ended and are still open.
+ * - `sinceLastClose`: what a payday today covers.
+ * - `unclosed`: every open period, the running one included.
+ */
+export type ReportScope =
+  { kind: 'range'; range: DateRange } | { kind: 'due' | 'sinceLastClose' | 'unclosed' };
+
+export interface HelperPeriods {
+  helper: Helper;
+  /** Open periods, oldest first. */
+  periods: DateRange[];
+}
+
+function listScopePeriods(helper: Helper, scope: ReportScope, context: PeriodContext): DateRange[] {
+  switch (scope.kind) {
+    case 'range':
+      return listOpenPeriods(helper, scope.range, context);
+    case 'due':
+      return listDuePeriods(helper, context);
+    case 'sinceLastClose':
+      return listPeriodsSinceLastClose(helper, context);
+    case 'unclosed':
+      return listAllOpenPeriods(helper, context);
+  }
+}
+
+/** Step 1 of selecting a report's periods. It reads no history. */
+export function listCandidatePeriods(
+  helpers: readonly Helper[],
+  scope: ReportScope,
+  context: PeriodContext,
+): HelperPeriods[] {
+  return helpers.map((helper) => ({ helper, periods: listScopePeriods(helper, scope, context) }));
+}
+
+/** Lists the dates that must be loaded for `selectReportPeriods`. Usually there are none. */
+export function listSelectionDates(candidates: readonly HelperPeriods[]): IsoDate[] {
+  return listRequiredDates(
+    candidates.flatMap(({ helper, periods }) => listRangesBeforeCreation(helper, periods)),
+  );
+}
+
+/** Step 2. A range that the user chose is shown whole; the other scopes drop untracked days. */
+export function selectReportPeriods(
+  candidates: HelperPeriods[],
+  scope: ReportScope,
+  attendanceDays: AttendanceDays,
+): HelperPeriods[] {
+  if (scope.kind === 'range') return candidates;
+  return candidates.map(({ helper, periods }) => ({
+    helper,
+    periods: excludeUntrackedDays(helper, periods, attendanceDays),
+  }));
+}

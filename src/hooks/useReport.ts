@@ -1,0 +1,115 @@
+import { useMemo } from 'react';
+
+import { listRequiredDates, type ReportData } from '../core/reports/calculatePeriodSalary';
+import {
+  calculateOpenItems,
+  calculateReport,
+  listScopeRecords,
+  type OpenReportItem,
+  type ReportItem,
+} from '../core/reports/calculateReport';
+import {
+  type HelperPeriods,
+  listCandidatePeriods,
+  listSelectionDates,
+  type ReportScope,
+  selectReportPeriods,
+} from '../core/reports/reportPeriods';
+import type { RecoveryChoices } from '../core/salary/allocateAdjustments';
+import type { DateRange, Helper } from '../core/schema';
+import { useAppData, useCurrentDate, usePeriodContext, useSettings } from './useAppData';
+import {
+  combineLoadStates,
+  type Loadable,
+  useAttendanceOnDates,
+  useStoredData,
+} from './useStoredData';
+
+const NO_HELPER_PERIODS: HelperPeriods[] = [];
+const OPEN_PERIODS_SCOPE: ReportScope = { kind: 'unclosed' };
+
+/** Returns each helper's open periods in `scope`. It reads no ledger. Memoise both arguments. */
+export function useReportPeriods(
+  helpers: readonly Helper[],
+  scope: ReportScope,
+): Loadable<HelperPeriods[]> {
+  const context = usePeriodContext();
+  const candidates = useMemo(
+    () => listCandidatePeriods(helpers, scope, context),
+    [helpers, scope, context],
+  );
+  const dates = useMemo(() => listSelectionDates(candidates), [candidates]);
+  const { value: attendanceDays, ...loadState } = useAttendanceOnDates(dates);
+  const value = useMemo(
+    () => attendanceDays && selectReportPeriods(candidates, scope, attendanceDays),
+    [candidates, scope, attendanceDays],
+  );
+  return { ...loadState, value };
+}
+
+/** Loads the attendance, ledgers and saved records that `helperPeriods` and `scope` need. */
+function useReportData(
+  helperPeriods: readonly HelperPeriods[],
+  scope: ReportScope,
+): Loadable<ReportData> {
+  const settings = useSettings();
+  const currentDate = useCurrentDate();
+  const closedRanges = useAppData((data) => data.closedRanges);
+  const ledgers = useAppData((data) => data.ledgers);
+  const salaryRecords = useAppData((data) => data.salaryRecords);
+
+  const dates = useMemo(
+    () => listRequiredDates(helperPeriods.flatMap(({ periods }) => periods)),
+    [helperPeriods],
+  );
+  const ledgerRequest = useMemo(() => {
+    const ledgerHelperIds = helperPeriods.map(({ helper }) => helper.id);
+    const loadedLedgers = ledgerHelperIds.flatMap((helperId) => ledgers.get(helperId) ?? []);
+    const scopeRecords = loadedLedgers.flatMap((ledger) => listScopeRecords(ledger, scope));
+    return { ledgerHelperIds, salaryRecords: scopeRecords };
+  }, [helperPeriods, ledgers, scope]);
+
+  const attendance = useAttendanceOnDates(dates);
+  const loadState = combineLoadStates(attendance, useStoredData(ledgerRequest));
+  const attendanceDays = loadState.isLoaded ? attendance.value : null;
+  const value = useMemo(
+    () =>
+      attendanceDays && {
+        settings,
+        closedRanges,
+        attendanceDays,
+        ledgers,
+        salaryRecords,
+        currentDate,
+      },
+    [settings, closedRanges, attendanceDays, ledgers, salaryRecords, currentDate],
+  );
+  return { ...loadState, value };
+}
+
+/** Returns the open periods and saved records of `helpers` in `scope`. Memoise both arguments. */
+export function useReport(helpers: readonly Helper[], scope: ReportScope): Loadable<ReportItem[]> {
+  const { value: helperPeriods, ...periodsState } = useReportPeriods(helpers, scope);
+  const { value: data, ...dataState } = useReportData(helperPeriods ?? NO_HELPER_PERIODS, scope);
+  const value = useMemo(
+    () => data && helperPeriods && calculateReport(data, helperPeriods, scope),
+    [data, helperPeriods, scope],
+  );
+  return { ...combineLoadStates(periodsState, dataState), value };
+}
+
+/** Returns exactly what closing this one period with the memoised `choices` would save. */
+export function useOpenPeriod(
+  helper: Helper,
+  { startDate, endDate }: DateRange,
+  choices?: RecoveryChoices,
+): Loadable<OpenReportItem> {
+  const periods = useMemo(() => [{ startDate, endDate }], [startDate, endDate]);
+  const helperPeriods = useMemo(() => [{ helper, periods }], [helper, periods]);
+  const { value: data, ...loadState } = useReportData(helperPeriods, OPEN_PERIODS_SCOPE);
+  const value = useMemo(
+    () => data && (calculateOpenItems(data, helper, periods, choices)[0] ?? null),
+    [data, helper, periods, choices],
+  );
+  return { ...loadState, value };
+}

@@ -1,0 +1,147 @@
+import { getPeriodContext } from '../../core/appData';
+import { omitKey, upsertById } from '../../core/collections';
+import { getMaxDate } from '../../core/dates/ranges';
+import {
+  applyHelperInput,
+  buildNewHelper,
+  checkEmploymentDates,
+  findColorConflict,
+} from '../../core/helpers/editHelper';
+import { endEmployment, listExcludedRanges, resumeEmployment } from '../../core/helpers/employment';
+import { getNextColor } from '../../core/helpers/helperColors';
+import { indexHelpers } from '../../core/helpers/helperLists';
+import { getDefaultEffectiveDate } from '../../core/periods/payPeriods';
+import { createFailure, createSuccess, type Result } from '../../core/result';
+import {
+  type Helper,
+  type HelperInput,
+  helperInputSchema,
+  type IsoDate,
+  validateInput,
+} from '../../core/schema';
+import { cleanUpStorage } from '../cleanUpStorage';
+import { commitChanges } from '../commitChanges';
+import { refreshCurrentDate } from '../currentDate';
+import { findHelper } from '../loadData';
+import { readMarkedDates } from '../readMarkedDates';
+import { runCommand } from '../runCommand';
+import { getTimestamp, type Runtime } from '../runtime';
+
+export interface SaveHelperRequest {
+  /** A form creates `input.id` once, so saving twice updates one helper. */
+  input: HelperInput;
+  /**
+   * The first day of changed pay terms; `input.startDate` corrects them from the start.
+   * Defaults to the current period's first open day.
+   */
+  effectiveDate?: IsoDate;
+}
+
+export function saveHelper(runtime: Runtime, request: SaveHelperRequest): Promise<Result<Helper>> {
+  return runCommand(runtime, async () => {
+    const input = validateInput(helperInputSchema, request.input);
+    if (!input.ok) return input;
+    const fields = { ...input.value, location: input.value.location || null };
+    const data = runtime.dataStore.getState();
+    const previous = indexHelpers(data.helpers).get(fields.id);
+
+    const colorOwner = fields.color !== previous?.color && findColorConflict(data.helpers, fields);
+    if (colorOwner) return createFailure({ code: 'colorTaken', helperName: colorOwner.name });
+    if (!previous) return commitHelper(runtime, buildNewHelper(fields, getTimestamp(runtime)));
+
+    const periodContext = getPeriodContext(data, refreshCurrentDate(runtime));
+    const effectiveDate = request.effectiveDate ?? getDefaultEffectiveDate(previous, periodContext);
+    const helper = applyHelperInput(previous, fields, effectiveDate, data.closedRanges);
+    return helper.ok ? commitEmploymentChange(runtime, previous, helper.value) : helper;
+  });
+}
+
+export function moveStartDate(
+  runtime: Runtime,
+  { helperId, startDate }: { helperId: string; startDate: IsoDate },
+): Promise<Result<Helper>> {
+  return runCommand(runtime, async () => {
+    const helper = findHelper(runtime, helperId);
+    if (!helper.ok) return helper;
+    return commitEmploymentChange(runtime, helper.value, { ...helper.value, startDate });
+  });
+}
+
+export function archiveHelper(
+  runtime: Runtime,
+  { helperId, lastWorkingDay }: { helperId: string; lastWorkingDay: IsoDate },
+): Promise<Result<Helper>> {
+  return runCommand(runtime, async () => {
+    const helper = findHelper(runtime, helperId);
+    if (!helper.ok) return helper;
+    // Archiving hides the helper from Today, where the remaining days could not be marked.
+    if (lastWorkingDay > getMaxDate(refreshCurrentDate(runtime), helper.value.startDate)) {
+      return createFailure({ code: 'futureDate' });
+    }
+    return commitEmploymentChange(
+      runtime,
+      helper.value,
+      endEmployment(helper.value, lastWorkingDay),
+    );
+  });
+}
+
+/** The helper gets the next unused colour if theirs has been taken. */
+export function restoreHelper(
+  runtime: Runtime,
+  { helperId, returnDate }: { helperId: string; returnDate: IsoDate },
+): Promise<Result<Helper>> {
+  return runCommand(runtime, async () => {
+    const helper = findHelper(runtime, helperId);
+    if (!helper.ok) return helper;
+    const { endDate } = helper.value;
+    if (endDate !== null && returnDate < endDate) {
+      return createFailure({ code: 'returnDateBeforeEndDate', endDate });
+    }
+    const { helpers } = runtime.dataStore.getState();
+    const color = findColorConflict(helpers, helper.value)
+      ? getNextColor(helpers)
+      : helper.value.color;
+    return commitHelper(runtime, { ...resumeEmployment(helper.value, returnDate), color });
+  });
+}
+
+/** Commits in one write. The helper's history is removed from storage afterwards. */
+export async function deleteHelper(runtime: Runtime, helperId: string): Promise<Result> {
+  const result = await runCommand(runtime, async () => {
+    const helper = findHelper(runtime, helperId);
+    if (!helper.ok) return helper;
+    const { helpers, closedRanges } = runtime.dataStore.getState();
+    return commitChanges(runtime, {
+      helpers: helpers.filter(({ id }) => id !== helperId),
+      closedRanges: omitKey(closedRanges, helperId),
+      deletedHelperId: helperId,
+    });
+  });
+  if (result.ok) void cleanUpStorage(runtime);
+  return result;
+}
+
+async function commitHelper(runtime: Runtime, changedHelper: Helper): Promise<Result<Helper>> {
+  const helper = { ...changedHelper, updatedAt: getTimestamp(runtime) };
+  const helpers = upsertById(runtime.dataStore.getState().helpers, helper);
+  const result = await commitChanges(runtime, { helpers });
+  return result.ok ? createSuccess(helper) : result;
+}
+
+/** Commits `helper` unless its start or end date now excludes a closed or marked day. */
+async function commitEmploymentChange(
+  runtime: Runtime,
+  previous: Helper,
+  helper: Helper,
+): Promise<Result<Helper>> {
+  const dateCheck = checkEmploymentDates(helper, runtime.dataStore.getState().closedRanges);
+  if (!dateCheck.ok) return dateCheck;
+  for (const range of listExcludedRanges(previous, helper)) {
+    const markedDates = await readMarkedDates(runtime, helper.id, range);
+    if (!markedDates.ok) return markedDates;
+    const [date] = markedDates.value;
+    if (date) return createFailure({ code: 'excludesMarkedDay', date });
+  }
+  return commitHelper(runtime, helper);
+}
