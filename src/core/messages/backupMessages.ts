@@ -24,12 +24,12 @@ export const BACKUP_MESSAGES: MessageTable<BackupError> = {
   backupEmpty: () => 'This file is empty. Choose another copy of the backup.',
   backupTooLarge: () => `This file is over ${MAX_BACKUP_MEGABYTES} MB, too large to be a backup.`,
   backupNotUtf8: () =>
-    'This file isn’t UTF-8 text. Choose the backup as it was exported, or save it again as UTF-8.',
+    "This file isn't UTF-8 text. Choose the backup as it was exported, or save it again as UTF-8.",
   backupNotJson: () =>
-    'This file isn’t readable as JSON. Choose the .json file that Wagenest exported.',
+    "This file isn't readable as JSON. Choose the .json file that Wagenest exported.",
   backupTruncated: () =>
     'This backup is incomplete: the end of the file is missing. Download or copy it again.',
-  backupFromOtherApp: () => 'This file isn’t a Wagenest backup. It may belong to another app.',
+  backupFromOtherApp: () => "This file isn't a Wagenest backup. It may belong to another app.",
   backupNewer: () => 'This backup is from a newer Wagenest. Please update the app, then try again.',
   backupSectionInvalid: ({ section }) => `In this backup, “${section}” is missing or damaged.`,
   backupFieldInvalid: ({ record, field }) =>
@@ -42,16 +42,16 @@ export const BACKUP_MESSAGES: MessageTable<BackupError> = {
   backupDuplicateDay: ({ record }) =>
     `${describeRecord(record)} is a second entry for the same helper and day.`,
   backupHelperMissing: ({ record }) =>
-    `${describeRecord(record)} belongs to a helper who isn’t in the file.`,
+    `${describeRecord(record)} belongs to a helper who isn't in the file.`,
   backupSalaryRecordMissing: ({ record }) =>
-    `${describeRecord(record)} refers to a salary record that isn’t in the file.`,
+    `${describeRecord(record)} refers to a salary record that isn't in the file.`,
   backupRecordsOverlap: ({ helperName, periods }) =>
-    `In this backup, two of ${helperName}’s salary records overlap: ` +
+    `In this backup, two of ${helperName}'s salary records overlap: ` +
     `${formatDateRange(periods[0])} and ${formatDateRange(periods[1])}.`,
   backupRecoveredMismatch: ({ record }) =>
-    `${describeRecord(record)} has a recovered amount that doesn’t match its history.`,
+    `${describeRecord(record)} has a recovered amount that doesn't match its history.`,
   backupNetMismatch: ({ record }) =>
-    `${describeRecord(record)} has a net pay that doesn’t match its other totals.`,
+    `${describeRecord(record)} has a net pay that doesn't match its other totals.`,
   exportTooLarge: () =>
     `Your data is over ${MAX_BACKUP_MEGABYTES} MB, more than a backup can restore, so no file ` +
     'was made. Share the reports of helpers who have left, delete those helpers, then export again.',

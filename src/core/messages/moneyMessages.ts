@@ -8,6 +8,7 @@ export const AMOUNT_KIND_LABELS: Record<AmountKind, string> = {
   bonus: 'bonus',
   deduction: 'deduction',
   instalment: 'instalment',
+  allocation: 'settled part',
   balance: 'remaining balance',
 };
 
@@ -25,6 +26,6 @@ export const MONEY_MESSAGES: MessageTable<AmountError | CurrencyChangeError> = {
       : `Use at most ${maxDecimalCount} decimals.`,
   decimalNotNumeric: () => 'Enter a number.',
   amountTooLargeForCurrency: ({ helperName, amountKind, currency }) =>
-    `${helperName}’s ${AMOUNT_KIND_LABELS[amountKind]} is too large for ${currency}. ` +
+    `${helperName}'s ${AMOUNT_KIND_LABELS[amountKind]} is too large for ${currency}. ` +
     'Lower it, then change the currency.',
 };

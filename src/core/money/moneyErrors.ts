@@ -11,7 +11,8 @@ export type AmountError =
   | { code: 'decimalNotNumeric' };
 
 /** The stored amounts that are in the app's current currency. */
-export type AmountKind = 'rate' | 'sundayExtra' | 'instalment' | 'balance' | AdjustmentKind;
+export type AmountKind =
+  'rate' | 'sundayExtra' | 'instalment' | 'allocation' | 'balance' | AdjustmentKind;
 
 export interface CurrencyChangeError {
   code: 'amountTooLargeForCurrency';

@@ -16,13 +16,3 @@ export function rescaleAmount(
   if (amount === 0 || fromExponent === toExponent) return amount;
   return Math.max(1, scaleAmount(amount, 10 ** toExponent, 10 ** fromExponent));
 }
-
-/** True when `toCurrency` has enough decimals for the face value of `amount`. */
-export function isRescaleExact(
-  amount: MinorUnits,
-  fromCurrency: string,
-  toCurrency: string,
-): boolean {
-  const droppedDigitCount = getCurrencyExponent(fromCurrency) - getCurrencyExponent(toCurrency);
-  return droppedDigitCount <= 0 || amount % 10 ** droppedDigitCount === 0;
-}

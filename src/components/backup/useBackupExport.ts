@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { useDialogs } from '../../hooks/useDialogs';
+import { useErrorMessages } from '../../hooks/useErrorMessages';
+import { useProgressDialog } from '../../hooks/useProgressDialog';
+import { useRuntime } from '../../hooks/useRuntime';
+import { confirmExport, exportBackup } from '../../state/commands/exportBackup';
+
+export interface ExportFlow {
+  startExport: () => Promise<void>;
+  progressDialog: ReactElement | null;
+}
+
+export function useBackupExport(): ExportFlow {
+  const runtime = useRuntime();
+  const { requestConfirmation, showMessage } = useDialogs();
+  const { getErrorMessage } = useErrorMessages();
+  const { runWithProgress, progressDialog } = useProgressDialog();
+
+  async function startExport(): Promise<void> {
+    const shared = await runWithProgress('Preparing your backup…', (onProgress) =>
+      exportBackup(runtime, onProgress),
+    );
+    if (!shared.ok) {
+      return showMessage({ title: "Couldn't export", message: getErrorMessage(shared.error) });
+    }
+
+    const isSaved = await requestConfirmation({
+      title: 'Did you save the file?',
+      message: `Keep ${shared.value.fileName} somewhere private that isn't this phone.`,
+      confirmLabel: "Yes, it's saved",
+      cancelLabel: 'Not yet',
+    });
+    if (isSaved) await confirmExport(runtime, shared.value);
+  }
+
+  return { startExport, progressDialog };
+}

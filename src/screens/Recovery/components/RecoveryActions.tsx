@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { useBackupImport } from '../../../components/backup/useBackupImport';
+import { useReadableDataExport } from '../../../components/backup/useReadableDataExport';
+import { SettingsGroup } from '../../../components/settings/SettingsGroup';
+import { SettingsButtonRow } from '../../../components/settings/SettingsRow';
+
+export function RecoveryActions(): ReactElement {
+  const { startExport, progressDialog } = useReadableDataExport();
+  const { startImport, importDialogs } = useBackupImport();
+  return (
+    <>
+      <SettingsGroup>
+        <SettingsButtonRow
+          icon="share-outline"
+          title="Export readable data"
+          subtitle="Save what can still be read"
+          onPress={startExport}
+        />
+        <SettingsButtonRow
+          icon="download-outline"
+          title="Restore from backup"
+          subtitle="Use a backup, or the readable data that you exported"
+          onPress={startImport}
+        />
+      </SettingsGroup>
+      {progressDialog}
+      {importDialogs}
+    </>
+  );
+}
