@@ -1,0 +1,22 @@
+import type { Locale } from 'date-fns';
+
+import { groupBy } from '../collections';
+import { getDayOfMonth, getMonth } from '../dates/calendar';
+import { formatDate } from '../dates/formatDate';
+import { mergeAdjacentRanges } from '../dates/ranges';
+import type { DateRange, IsoDate } from '../schema';
+
+function formatDaySpan({ startDate, endDate }: DateRange): string {
+  const firstDay = String(getDayOfMonth(startDate));
+  return startDate === endDate ? firstDay : `${firstDay}–${getDayOfMonth(endDate)}`;
+}
+
+/** Returns "3, 9–11 Jun; 2 Jul". `dates` must be distinct and in date order. */
+export function formatDateList(dates: readonly IsoDate[], locale?: Locale): string {
+  return Array.from(groupBy(dates, getMonth), ([month, monthDates]) => {
+    const spans = mergeAdjacentRanges(
+      monthDates.map((date) => ({ startDate: date, endDate: date })),
+    );
+    return `${spans.map(formatDaySpan).join(', ')} ${formatDate(`${month}-01`, 'shortMonth', locale)}`;
+  }).join('; ');
+}
