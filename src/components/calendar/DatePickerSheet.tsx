@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import { getMonth } from '../../core/dates/calendar';
 import type { IsoDate } from '../../core/schema';
 import { useCurrentDate } from '../../hooks/useAppData';
 import { Button } from '../Button';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { clampDate, type DateLimits, isWithinLimits } from './dateLimits';
-import { MonthGrid } from './MonthGrid';
+import { MAX_MONTH_GRID_HEIGHT, MonthGrid } from './MonthGrid';
 
 interface DatePickerSheetProps extends DateLimits {
   title: string;
@@ -16,9 +16,6 @@ interface DatePickerSheetProps extends DateLimits {
   onChange: (date: IsoDate) => void;
   onClose: () => void;
 }
-
-/** The month row, six weeks and the weekday names. A constant height keeps the arrows still. */
-const MAX_GRID_HEIGHT = 7 * MIN_TOUCH_SIZE + SPACING.xxl;
 
 export function DatePickerSheet({
   title,
@@ -54,5 +51,6 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
-  grid: { minHeight: MAX_GRID_HEIGHT, marginHorizontal: -SPACING.sm },
+  // A constant height keeps the arrows still between months of five and six weeks.
+  grid: { minHeight: MAX_MONTH_GRID_HEIGHT, marginHorizontal: -SPACING.sm },
 });

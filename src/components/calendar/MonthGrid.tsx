@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/tokens';
 import { FIXED_BOX_MAX_FONT_SCALE } from '../../constants/typography';
-import { shiftMonth } from '../../core/dates/calendar';
 import type { IsoDate, IsoMonth } from '../../core/schema';
 import { useCurrentDate, useSettings } from '../../hooks/useAppData';
-import { SwipeArea } from '../SwipeArea';
 import { Text } from '../Text';
 import { type DateLimits, isWithinLimits } from './dateLimits';
 import { DayCell, type DayDecoration } from './DayCell';
 import { listMonthWeeks, listWeekdayNames } from './monthLayout';
 import { MonthStepper } from './MonthStepper';
+import { MonthSwipeArea } from './MonthSwipeArea';
 
 interface MonthGridProps extends DateLimits {
   month: IsoMonth;
@@ -20,6 +19,9 @@ interface MonthGridProps extends DateLimits {
   selectedDate?: IsoDate;
   getDayDecoration?: (date: IsoDate) => DayDecoration;
 }
+
+/** The month row, six weeks of the smallest cells, and the weekday names. */
+export const MAX_MONTH_GRID_HEIGHT = 7 * MIN_TOUCH_SIZE + SPACING.xxl;
 
 /** A month of days with arrows, swiping and a jump to any month. Days outside the limits are disabled. */
 export function MonthGrid({
@@ -32,11 +34,6 @@ export function MonthGrid({
 }: MonthGridProps): ReactElement {
   const { weekStart } = useSettings();
   const currentDate = useCurrentDate();
-
-  function handleSwipe(offset: number): void {
-    const newMonth = shiftMonth(month, offset);
-    if (isWithinLimits(newMonth, limits)) onMonthChange(newMonth);
-  }
 
   function renderCell(date: IsoDate | null, columnIndex: number): ReactElement {
     if (!date) return <View key={columnIndex} style={styles.column} />;
@@ -56,7 +53,7 @@ export function MonthGrid({
   return (
     <View>
       <MonthStepper month={month} onChange={onMonthChange} {...limits} />
-      <SwipeArea testID="month-swipe" onSwipe={handleSwipe}>
+      <MonthSwipeArea month={month} onChange={onMonthChange} {...limits}>
         <View aria-hidden style={[styles.row, styles.weekdayRow]}>
           {listWeekdayNames(weekStart).map((name) => (
             <Text
@@ -76,7 +73,7 @@ export function MonthGrid({
             {week.map(renderCell)}
           </View>
         ))}
-      </SwipeArea>
+      </MonthSwipeArea>
     </View>
   );
 }

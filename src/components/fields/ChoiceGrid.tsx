@@ -28,7 +28,8 @@ interface ChoiceGridProps<Value extends OptionValue> {
   maxColumnCount?: keyof typeof MIN_CHOICE_WIDTHS;
 }
 
-const MIN_CHOICE_WIDTHS = { 1: '100%', 2: '46%', 3: '30%', 4: '22%' } as const;
+// Just under an equal share, so that rounding cannot wrap the last cell of a row.
+const MIN_CELL_WIDTHS = { 1: '100%', 2: '49.9%', 3: '33.3%', 4: '24.9%' } as const;
 
 export function ChoiceGrid<Value extends OptionValue>({
   accessibilityLabel,
@@ -48,24 +49,27 @@ export function ChoiceGrid<Value extends OptionValue>({
       {options.map(({ tone = 'primary', ...option }) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <View
             key={JSON.stringify(option.value)}
-            accessibilityRole="radio"
-            accessibilityLabel={option.accessibilityLabel ?? option.label}
-            aria-checked={isSelected}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.choice,
-              { minWidth: MIN_CHOICE_WIDTHS[maxColumnCount] },
-              isSelected && { borderColor: colors[tone], backgroundColor: colors.tints[tone] },
-            ]}
+            style={[styles.cell, { minWidth: MIN_CELL_WIDTHS[maxColumnCount] }]}
           >
-            {option.icon ? <Icon name={option.icon} color={tone} /> : null}
-            <Text variant="label" color={isSelected ? tone : 'text'} align="center">
-              {option.label}
-            </Text>
-          </Pressable>
+            <Pressable
+              accessibilityRole="radio"
+              accessibilityLabel={option.accessibilityLabel ?? option.label}
+              aria-checked={isSelected}
+              disabled={option.disabled}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.choice,
+                isSelected && { borderColor: colors[tone], backgroundColor: colors.tints[tone] },
+              ]}
+            >
+              {option.icon ? <Icon name={option.icon} color={tone} /> : null}
+              <Text variant="label" color={isSelected ? tone : 'text'} align="center">
+                {option.label}
+              </Text>
+            </Pressable>
+          </View>
         );
       })}
     </View>
@@ -73,10 +77,9 @@ export function ChoiceGrid<Value extends OptionValue>({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { flexGrow: 1, maxWidth: '100%', padding: SPACING.xs },
   choice: {
-    flexGrow: 1,
-    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xxs,

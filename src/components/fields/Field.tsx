@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/tokens';
 import { Text } from '../Text';
 
-export interface FieldProps {
-  label: string;
-  isOptional?: boolean;
+export interface FieldMessageProps {
   hint?: string;
   /** Replaces `hint` while it is set. */
   errorMessage?: string;
+}
+
+export interface FieldProps extends FieldMessageProps {
+  label: string;
+  isOptional?: boolean;
 }
 
 /** Puts a label above a control, and its hint or error message below it. */
@@ -32,18 +35,24 @@ export function Field({
         ) : null}
       </Text>
       {children}
-      {errorMessage ? (
-        <Text variant="caption" color="danger" accessibilityRole="alert" aria-live="polite">
-          {errorMessage}
-        </Text>
-      ) : null}
-      {hint && !errorMessage ? (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldMessage hint={hint} errorMessage={errorMessage} />
     </View>
   );
+}
+
+export function FieldMessage({ hint, errorMessage }: FieldMessageProps): ReactElement | null {
+  if (errorMessage) {
+    return (
+      <Text variant="caption" color="danger" accessibilityRole="alert" aria-live="polite">
+        {errorMessage}
+      </Text>
+    );
+  }
+  return hint ? (
+    <Text variant="caption" color="muted">
+      {hint}
+    </Text>
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -67,10 +67,7 @@ export function ToastHost(): ReactElement | null {
       style={[styles.toast, isError && styles.errorToast]}
     >
       <View style={styles.content}>
-        <Icon
-          name={isError ? 'alert-circle' : 'information-circle'}
-          color={isError ? 'danger' : 'primary'}
-        />
+        {isError ? <Icon name="alert-circle" color="danger" /> : null}
         <Text variant="bodySmall" style={styles.message}>
           {toast.message}
         </Text>

@@ -1,14 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DURATION_MS } from '../constants/tokens';
+import { DURATION_MS } from '../../constants/tokens';
+import { shiftMonth } from '../../core/dates/calendar';
+import type { IsoMonth } from '../../core/schema';
+import { type DateLimits, isWithinLimits } from './dateLimits';
 
-interface SwipeAreaProps {
-  /** `offset` is 1 for a swipe to the left and -1 for a swipe to the right. */
-  onSwipe: (offset: -1 | 1) => void;
-  testID: string;
+interface MonthSwipeAreaProps extends DateLimits {
+  month: IsoMonth;
+  onChange: (month: IsoMonth) => void;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -17,12 +21,24 @@ const SWIPE_DISTANCE = 48;
 /** The share of the finger's movement that the content follows. */
 const DRAG_RATIO = 0.15;
 
-/** Detects horizontal swipes and leaves vertical movement to the enclosing scroll view. */
-export function SwipeArea({ onSwipe, testID, children }: SwipeAreaProps): ReactElement {
+/** Changes the month on a horizontal swipe, and leaves vertical movement to scroll views. */
+export function MonthSwipeArea({
+  month,
+  onChange,
+  style,
+  children,
+  ...limits
+}: MonthSwipeAreaProps): ReactElement {
   const offsetX = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+
+  function stepMonth(monthCount: number): void {
+    const newMonth = shiftMonth(month, monthCount);
+    if (isWithinLimits(newMonth, limits)) onChange(newMonth);
+  }
+
   const swipeGesture = usePanGesture({
-    testID,
+    testID: 'month-swipe',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: (event) => {
@@ -33,13 +49,13 @@ export function SwipeArea({ onSwipe, testID, children }: SwipeAreaProps): ReactE
       'worklet';
       offsetX.set(withTiming(0, { duration: DURATION_MS.short }));
       if (event.canceled || Math.abs(event.translationX) < SWIPE_DISTANCE) return;
-      scheduleOnRN(onSwipe, event.translationX < 0 ? 1 : -1);
+      scheduleOnRN(stepMonth, event.translationX < 0 ? 1 : -1);
     },
   });
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <Animated.View style={dragStyle}>{children}</Animated.View>
+      <Animated.View style={[style, dragStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
 }

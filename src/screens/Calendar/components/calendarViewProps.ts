@@ -1,0 +1,7 @@
+import type { Helper, IsoMonth } from '../../../core/schema';
+
+export interface CalendarViewProps {
+  helpers: readonly Helper[];
+  month: IsoMonth;
+  onMonthChange: (month: IsoMonth) => void;
+}

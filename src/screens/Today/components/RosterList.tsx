@@ -1,0 +1,83 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AttendanceRow } from '../../../components/attendance/AttendanceRow';
+import { useAttendanceEditor } from '../../../components/attendance/useAttendanceEditor';
+import { BackupReminderCard } from '../../../components/BackupReminderCard';
+import { Card } from '../../../components/Card';
+import { FilterChipRow } from '../../../components/FilterChipRow';
+import { LoadFallback } from '../../../components/LoadFallback';
+import { PayDueCard } from '../../../components/PayDueCard';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../constants/tokens';
+import type { Helper } from '../../../core/schema';
+import { useCurrentDate, useSelectedDate } from '../../../hooks/useAppData';
+import { useBottomClearance } from '../../../hooks/useBottomClearance';
+import { useLocationFilter } from '../../../hooks/useLocationFilter';
+import { useRoster } from '../../../hooks/useRoster';
+import { BackToTodayButton } from './BackToTodayButton';
+import { SummaryCard } from './SummaryCard';
+
+export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactElement {
+  const selectedDate = useSelectedDate();
+  const isCurrentDate = selectedDate === useCurrentDate();
+  const { filteredHelpers, locationChips } = useLocationFilter(helpers);
+  const { roster, ...loadState } = useRoster(filteredHelpers, selectedDate);
+  const editor = useAttendanceEditor();
+  const bottomClearance = useBottomClearance();
+  const listRef = useRef<FlashListRef<Helper>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <>
+      {locationChips ? (
+        <View style={styles.filter}>
+          <FilterChipRow {...locationChips} />
+        </View>
+      ) : null}
+      <FlashList
+        ref={listRef}
+        data={loadState.isLoaded ? roster.helpers : []}
+        keyExtractor={(helper) => helper.id}
+        renderItem={({ item }) => (
+          <Card style={styles.row}>
+            <AttendanceRow helper={item} calendarDay={roster.calendarDay} editor={editor} />
+          </Card>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {loadState.isLoaded ? <SummaryCard roster={roster} /> : null}
+            {isCurrentDate ? <PayDueCard /> : <BackToTodayButton />}
+          </View>
+        }
+        ListEmptyComponent={<LoadFallback loadState={loadState} />}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <Text variant="caption" color="muted" align="center">
+              Tap a status to change it. Hold it, or tap the name, for a note, half day, holiday or
+              several days.
+            </Text>
+            <BackupReminderCard />
+          </View>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottomClearance }}
+      />
+      {editor.sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  header: {
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+  },
+  row: { marginBottom: SPACING.sm, marginHorizontal: SPACING.lg, padding: 0 },
+  footer: { gap: SPACING.lg, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+});
