@@ -98,18 +98,27 @@ export function useReport(helpers: readonly Helper[], scope: ReportScope): Loada
   return { ...combineLoadStates(periodsState, dataState), value };
 }
 
-/** Returns exactly what closing this one period with the memoised `choices` would save. */
+/** Returns exactly what closing `periods` in order would save. Memoise `periods` and `choices`. */
+export function useOpenItems(
+  helper: Helper,
+  periods: readonly DateRange[],
+  choices?: RecoveryChoices,
+): Loadable<OpenReportItem[]> {
+  const helperPeriods = useMemo(() => [{ helper, periods: [...periods] }], [helper, periods]);
+  const { value: data, ...loadState } = useReportData(helperPeriods, OPEN_PERIODS_SCOPE);
+  const value = useMemo(
+    () => data && calculateOpenItems(data, helper, periods, choices),
+    [data, helper, periods, choices],
+  );
+  return { ...loadState, value };
+}
+
 export function useOpenPeriod(
   helper: Helper,
   { startDate, endDate }: DateRange,
   choices?: RecoveryChoices,
 ): Loadable<OpenReportItem> {
   const periods = useMemo(() => [{ startDate, endDate }], [startDate, endDate]);
-  const helperPeriods = useMemo(() => [{ helper, periods }], [helper, periods]);
-  const { value: data, ...loadState } = useReportData(helperPeriods, OPEN_PERIODS_SCOPE);
-  const value = useMemo(
-    () => data && (calculateOpenItems(data, helper, periods, choices)[0] ?? null),
-    [data, helper, periods, choices],
-  );
-  return { ...loadState, value };
+  const { value: items, ...loadState } = useOpenItems(helper, periods, choices);
+  return { ...loadState, value: items?.[0] ?? null };
 }

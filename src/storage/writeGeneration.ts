@@ -1,6 +1,6 @@
 import { NO_PENDING_ACTIONS, type RootData } from '../core/appData';
-import { type AttendanceDay, createAttendanceDay } from '../core/attendance/attendanceDay';
-import { groupBy, splitIntoChunks } from '../core/collections';
+import { groupIntoDays } from '../core/attendance/attendanceDay';
+import { splitIntoChunks } from '../core/collections';
 import { buildLedgers } from '../core/ledger/ledger';
 import { updateClosedRanges } from '../core/periods/closedRanges';
 import { type Dataset, SCHEMA_VERSION } from '../core/schema';
@@ -27,7 +27,7 @@ export async function writeGeneration(
   const ledgers = buildLedgers(dataset);
   const closedRanges = updateClosedRanges(new Map(), ledgers);
   const rootData: RootData = { settings, helpers, closedRanges, pendingActions };
-  const history = { attendanceDays: buildAttendanceDays(dataset), ledgers, salaryRecords };
+  const history = { attendanceDays: groupIntoDays(dataset), ledgers, salaryRecords };
 
   await writeHistory(store, encodeChanges(connection, history), onProgress);
   await writeEntries(store, [
@@ -40,15 +40,6 @@ export async function writeGeneration(
 
 function createGenerationId(): string {
   return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-}
-
-function buildAttendanceDays(dataset: Dataset): AttendanceDay[] {
-  const entries = groupBy(dataset.attendanceEntries, (entry) => entry.date);
-  const dayNotes = groupBy(dataset.dayNotes, (dayNote) => dayNote.date);
-  const dates = new Set([...entries.keys(), ...dayNotes.keys()]);
-  return Array.from(dates, (date) =>
-    createAttendanceDay(date, entries.get(date), dayNotes.get(date)),
-  );
 }
 
 async function writeHistory(

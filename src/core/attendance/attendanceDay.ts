@@ -1,6 +1,6 @@
-import { omitKey } from '../collections';
+import { groupBy, omitKey } from '../collections';
 import { listDays } from '../dates/calendar';
-import type { AttendanceEntry, DateRange, DayNote, DayStatus, IsoDate } from '../schema';
+import type { AttendanceEntry, Dataset, DateRange, DayNote, DayStatus, IsoDate } from '../schema';
 
 /** One date's entries and notes for all helpers, keyed by helper id. */
 export interface AttendanceDay {
@@ -21,6 +21,15 @@ export function createAttendanceDay(
     entries: new Map(entries.map((entry) => [entry.helperId, entry])),
     dayNotes: new Map(dayNotes.map((dayNote) => [dayNote.helperId, dayNote])),
   };
+}
+
+export function groupIntoDays(dataset: Dataset): AttendanceDay[] {
+  const entries = groupBy(dataset.attendanceEntries, (entry) => entry.date);
+  const dayNotes = groupBy(dataset.dayNotes, (dayNote) => dayNote.date);
+  const dates = new Set([...entries.keys(), ...dayNotes.keys()]);
+  return Array.from(dates, (date) =>
+    createAttendanceDay(date, entries.get(date), dayNotes.get(date)),
+  );
 }
 
 export function getDayStatus(day: AttendanceDay | undefined, helperId: string): DayStatus {

@@ -31,6 +31,10 @@ export function containsRange(outer: DateRange, inner: DateRange): boolean {
   return outer.startDate <= inner.startDate && inner.endDate <= outer.endDate;
 }
 
+export function doPeriodsOverlap(left: PeriodBounds, right: PeriodBounds): boolean {
+  return left.periodStart <= right.periodEnd && right.periodStart <= left.periodEnd;
+}
+
 /** Returns null when the ranges share no day. */
 export function intersectRanges(left: DateRange, right: DateRange): DateRange | null {
   const startDate = getMaxDate(left.startDate, right.startDate);

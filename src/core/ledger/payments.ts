@@ -1,15 +1,16 @@
 import { groupBy, sumBy } from '../collections';
-import { containsDate, getMaxDate, getPeriodRange } from '../dates/ranges';
+import { doPeriodsOverlap, getMaxDate, getPeriodRange } from '../dates/ranges';
 import { memoizeByIdentity } from '../memoize';
 import { rescaleAmount } from '../money/rescaleAmount';
 import type { Helper, Ledger, MinorUnits, Payment, SalaryRecordSummary } from '../schema';
-import { findRecordOnDate } from './ledger';
+import { sumByCurrency } from './balances';
+import { findOverlappingRecord, findRecordOnDate } from './ledger';
 
 /** net = paidAmount + creditAmount + dueAmount − overpaidAmount, in the record's currency. */
 export interface PaymentStatus {
   payments: Payment[];
   paidAmount: MinorUnits;
-  /** Overpayment of other records that counts toward this one. */
+  /** What was paid for other periods beyond their net pay, and counts toward this record. */
   creditAmount: MinorUnits;
   dueAmount: MinorUnits;
   overpaidAmount: MinorUnits;
@@ -33,18 +34,26 @@ export function listUnassignedPayments(ledger: Ledger): Payment[] {
   return groupPaymentsByRecord(ledger).get(null) ?? [];
 }
 
-/** Returns each saved record's status by id. An overpayment goes to the oldest record still due. */
+/** Returns each saved record's status by id. Credit goes to the oldest record that is still due. */
 function calculatePaymentStatuses(ledger: Ledger): Map<string, PaymentStatus> {
   const paymentsByRecord = groupPaymentsByRecord(ledger);
-  const creditByCurrency = new Map<string, MinorUnits>();
   const paidRecords = ledger.salaryRecords.map((record) => {
     const payments = paymentsByRecord.get(record.id) ?? [];
     const paidAmount = sumBy(payments, (payment) => payment.amount);
-    const overpaidAmount = Math.max(0, paidAmount - record.net);
-    const credit = creditByCurrency.get(record.currency) ?? 0;
-    creditByCurrency.set(record.currency, credit + overpaidAmount);
-    return { record, payments, paidAmount, overpaidAmount };
+    return { record, payments, paidAmount, overpaidAmount: Math.max(0, paidAmount - record.net) };
   });
+
+  const credits = sumByCurrency([
+    ...paidRecords.map(({ record, overpaidAmount }) => ({
+      currency: record.currency,
+      amount: overpaidAmount,
+    })),
+    // Without this, closing a reopened period from its second day on would pay it again.
+    ...(paymentsByRecord.get(null) ?? []).filter((payment) =>
+      findOverlappingRecord(ledger, getPeriodRange(payment)),
+    ),
+  ]);
+  const creditByCurrency = new Map(credits.map(({ currency, amount }) => [currency, amount]));
 
   const statuses = new Map<string, PaymentStatus>();
   for (const { record, payments, paidAmount, overpaidAmount } of paidRecords) {
@@ -67,7 +76,7 @@ export function getPaymentStatus(ledger: Ledger, salaryRecordId: string): Paymen
 // A ledger is immutable, and a list asks for the status of each of its records.
 const getPaymentStatuses = memoizeByIdentity(calculatePaymentStatuses);
 
-/** Returns the ledger's payments, with the kept ones that `newRecord` covers moved to its currency. */
+/** Returns the ledger's payments, with the kept ones that overlap `newRecord` in its currency. */
 export function assignKeptPayments(
   helper: Helper,
   ledger: Ledger,
@@ -75,15 +84,11 @@ export function assignKeptPayments(
 ): Payment[] {
   const keptPayments = new Set(listUnassignedPayments(ledger));
   return ledger.payments.map((payment) => {
-    // The start date can have moved past the payment's first day while the period was open.
-    const periodStart = getMaxDate(payment.periodStart, helper.startDate);
-    if (!keptPayments.has(payment) || !containsDate(getPeriodRange(newRecord), periodStart)) {
-      return payment;
-    }
+    if (!keptPayments.has(payment) || !doPeriodsOverlap(payment, newRecord)) return payment;
     return {
       ...payment,
-      periodStart,
-      periodEnd: getMaxDate(payment.periodEnd, periodStart),
+      // The start date can have moved past the payment's first day while the period was open.
+      periodStart: getMaxDate(payment.periodStart, helper.startDate),
       amount: rescaleAmount(payment.amount, payment.currency, newRecord.currency),
       currency: newRecord.currency,
     };

@@ -1,16 +1,22 @@
+import { doPeriodsOverlap } from '../dates/ranges';
 import { memoizeByIdentity } from '../memoize';
 import type { IsoDate, Ledger, SalaryRecordSummary } from '../schema';
 import { getPaymentStatus, listUnassignedPayments } from './payments';
 
-/** The open adjustments, the kept payments, and the records that are not paid exactly. */
-const getUnsettledItems = memoizeByIdentity((ledger: Ledger): Ledger => ({
-  helperId: ledger.helperId,
-  adjustments: ledger.adjustments.filter((adjustment) => adjustment.state === 'open'),
-  payments: listUnassignedPayments(ledger),
-  salaryRecords: ledger.salaryRecords.filter(
-    (record) => getPaymentStatus(ledger, record.id).paidAmount !== record.net,
-  ),
-}));
+/** The open adjustments, the kept payments, and the records that can give or take credit. */
+const getUnsettledItems = memoizeByIdentity((ledger: Ledger): Ledger => {
+  const keptPayments = listUnassignedPayments(ledger);
+  return {
+    helperId: ledger.helperId,
+    adjustments: ledger.adjustments.filter((adjustment) => adjustment.state === 'open'),
+    payments: keptPayments,
+    salaryRecords: ledger.salaryRecords.filter(
+      (record) =>
+        getPaymentStatus(ledger, record.id).paidAmount !== record.net ||
+        keptPayments.some((payment) => doPeriodsOverlap(payment, record)),
+    ),
+  };
+});
 
 /** Lists the records that end on or after `date`, in time proportional to their number. */
 export function listRecordsSince(ledger: Ledger, date: IsoDate): SalaryRecordSummary[] {

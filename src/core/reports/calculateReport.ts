@@ -1,12 +1,20 @@
 import { getLoadedValue } from '../appData';
 import { DAYS_PER_WEEK, extendToWholeMonths, shiftDate } from '../dates/calendar';
 import { compareDates } from '../dates/ranges';
+import type { CurrencyAmount } from '../ledger/balances';
 import { addSalaryRecord } from '../ledger/closing';
 import { getPaymentStatus, type PaymentStatus } from '../ledger/payments';
 import { listRecordsSince, trimLedger } from '../ledger/trimLedger';
 import type { RecoveryChoices } from '../salary/allocateAdjustments';
 import type { Salary } from '../salary/calculateSalary';
-import type { DateRange, Helper, Ledger, SalaryRecord, SalaryRecordSummary } from '../schema';
+import type {
+  DateRange,
+  Helper,
+  Ledger,
+  Payment,
+  SalaryRecord,
+  SalaryRecordSummary,
+} from '../schema';
 import { calculatePeriodSalary, type ReportData } from './calculatePeriodSalary';
 import type { HelperPeriods, ReportScope } from './reportPeriods';
 
@@ -30,8 +38,8 @@ export interface ClosedReportItem extends ReportItemBase {
 export type ReportItem = OpenReportItem | ClosedReportItem;
 
 /**
- * Calculates `periods` as if they were closed in order, so that an adjustment counts once and
- * closing them all gives exactly these amounts. `choices` apply to each period.
+ * Calculates `periods` as if they were closed and paid in order, so that an adjustment or a credit
+ * counts once and closing them all gives exactly these amounts. `choices` apply to each period.
  */
 export function calculateOpenItems(
   data: ReportData,
@@ -51,8 +59,30 @@ export function calculateOpenItems(
     const id = `provisional/${period.startDate}`;
     ledger = addSalaryRecord(helper, ledger, breakdown, { id, currency });
     const paymentStatus = getPaymentStatus(ledger, id);
+    ledger = addProvisionalPayment(ledger, breakdown, {
+      currency,
+      amount: paymentStatus.dueAmount,
+    });
     return { helper, currency, paymentStatus, salaryRecordId: null, breakdown };
   });
+}
+
+function addProvisionalPayment(
+  ledger: Ledger,
+  { periodStart, periodEnd }: Salary,
+  { currency, amount }: CurrencyAmount,
+): Ledger {
+  const payment: Payment = {
+    id: `provisional/${periodStart}`,
+    helperId: ledger.helperId,
+    periodStart,
+    periodEnd,
+    date: periodEnd,
+    amount,
+    currency,
+    paymentMethod: 'cash',
+  };
+  return { ...ledger, payments: [...ledger.payments, payment] };
 }
 
 export function createClosedItem(

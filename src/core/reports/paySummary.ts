@@ -1,0 +1,72 @@
+import { sumBy } from '../collections';
+import { compareDates, containsDate, subtractRanges } from '../dates/ranges';
+import { calculateBalances, type CurrencyAmount } from '../ledger/balances';
+import type { DateRange, IsoDate, Ledger, MinorUnits } from '../schema';
+import type { OpenReportItem } from './calculateReport';
+
+/** What one helper and the employer owe each other. */
+export interface PaySummary {
+  /** The open period that runs to today or to the last working day. */
+  currentItem: OpenReportItem | null;
+  /** The open periods before it that need closing, oldest first. */
+  earlierItems: OpenReportItem[];
+  /** The oldest of the above. */
+  itemToClose: OpenReportItem | null;
+  /** Saved net pay less payments, per currency. Negative means paid ahead. */
+  dueAmounts: CurrencyAmount[];
+  advanceBalance: MinorUnits;
+  /** These three are what remains after every open period has been closed. */
+  carriedAdvances: MinorUnits;
+  carriedDeductions: MinorUnits;
+  carriedBonuses: MinorUnits;
+}
+
+/** Under daily pay one open period spans every unclosed day, of which only a part may be due. */
+export function splitAtDuePeriods(
+  openPeriods: readonly DateRange[],
+  duePeriods: readonly DateRange[],
+): DateRange[] {
+  const remainingPeriods = openPeriods.flatMap((period) => subtractRanges(period, duePeriods));
+  return [...duePeriods, ...remainingPeriods].sort((left, right) =>
+    compareDates(left.startDate, right.startDate),
+  );
+}
+
+/** A gap between two daily paydays needs no close unless something was earned or paid in it. */
+function needsClose(
+  { breakdown, paymentStatus }: OpenReportItem,
+  duePeriods: readonly DateRange[],
+): boolean {
+  return (
+    breakdown.gross + breakdown.bonuses + paymentStatus.paidAmount > 0 ||
+    duePeriods.some((period) => containsDate(period, breakdown.periodStart))
+  );
+}
+
+/** `openItems` are all of the helper's open periods, oldest first. */
+export function summarizePay(
+  ledger: Ledger,
+  openItems: readonly OpenReportItem[],
+  duePeriods: readonly DateRange[],
+  currentDate: IsoDate,
+): PaySummary {
+  const currentItem =
+    openItems.find(
+      ({ breakdown }) => breakdown.periodEnd === currentDate || breakdown.isFinalSettlement,
+    ) ?? null;
+  const earlierItems = openItems.filter(
+    (item) => item !== currentItem && needsClose(item, duePeriods),
+  );
+  const salaries = openItems.map((item) => item.breakdown);
+  const { dueAmounts, advanceBalance, deductionBalance, bonusBalance } = calculateBalances(ledger);
+  return {
+    currentItem,
+    earlierItems,
+    itemToClose: earlierItems[0] ?? currentItem,
+    dueAmounts,
+    advanceBalance,
+    carriedAdvances: advanceBalance - sumBy(salaries, (salary) => salary.advanceRecovered),
+    carriedDeductions: deductionBalance - sumBy(salaries, (salary) => salary.deductions),
+    carriedBonuses: bonusBalance - sumBy(salaries, (salary) => salary.bonuses),
+  };
+}

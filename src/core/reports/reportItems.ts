@@ -1,0 +1,37 @@
+import { getPayTermsOn } from '../helpers/payTerms';
+import { getPayPeriod } from '../periods/payPeriods';
+import type { Helper, IsoDate, WeekStart } from '../schema';
+import type { OpenReportItem, ReportItem } from './calculateReport';
+
+export interface UnmarkedDay {
+  helper: Helper;
+  date: IsoDate;
+}
+
+export function isOpenItem(item: ReportItem): item is OpenReportItem {
+  return item.salaryRecordId === null;
+}
+
+/** Stays the same when the period is closed or reopened. */
+export function getItemKey({ helper, breakdown }: ReportItem): string {
+  return `${helper.id}/${breakdown.periodStart}`;
+}
+
+/** Lists the working days that go unpaid only because they have no status. */
+export function listUnmarkedDays(items: readonly OpenReportItem[]): UnmarkedDay[] {
+  return items.flatMap(({ helper, breakdown }) =>
+    breakdown.unpaidDays
+      .filter((day) => day.reason === 'unmarked')
+      .map(({ date }) => ({ helper, date })),
+  );
+}
+
+/** True when the item's week or month has days left after `currentDate`. */
+export function isRunningItem(
+  { helper, breakdown }: OpenReportItem,
+  { currentDate, weekStart }: { currentDate: IsoDate; weekStart: WeekStart },
+): boolean {
+  const { periodEnd, isFinalSettlement } = breakdown;
+  if (isFinalSettlement || getPayTermsOn(helper, periodEnd).payType === 'daily') return false;
+  return getPayPeriod(helper, periodEnd, weekStart).endDate > currentDate;
+}
