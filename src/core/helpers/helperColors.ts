@@ -45,3 +45,16 @@ export function getNextColor(helpers: readonly Pick<Helper, 'color' | 'archived'
     countUses(color) < countUses(leastUsed) ? color : leastUsed,
   ).hex;
 }
+
+/** Returns the active helpers other than `excludedHelperId`, keyed by lower-case colour. */
+export function indexColorOwners(
+  helpers: readonly Helper[],
+  excludedHelperId: string,
+): Map<string, Helper> {
+  const otherHelpers = helpers.filter(({ id, archived }) => !archived && id !== excludedHelperId);
+  return new Map(otherHelpers.map((helper) => [helper.color.toLowerCase(), helper]));
+}
+
+export function isPaletteFull(ownersByColor: ReadonlyMap<string, Helper>): boolean {
+  return HELPER_COLORS.every(({ hex }) => ownersByColor.has(hex));
+}

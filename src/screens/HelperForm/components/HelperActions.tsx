@@ -1,0 +1,87 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import type { Helper } from '../../../core/schema';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { countHelperRecords, type HelperRecordCounts } from '../../../state/countHelperRecords';
+import { showErrorToast, showToast } from '../../../state/toast';
+import { ArchiveSheet } from './ArchiveSheet';
+import { DeleteDialog } from './DeleteDialog';
+import { RestoreSheet } from './RestoreSheet';
+
+type Confirmation =
+  { kind: 'archive' | 'restore' } | { kind: 'delete'; counts: HelperRecordCounts };
+
+export function HelperActions({ helper }: { helper: Helper }): ReactElement {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+
+  function closeConfirmation(): void {
+    setConfirmation(null);
+  }
+
+  async function openDeleteDialog(): Promise<void> {
+    const counts = await countHelperRecords(runtime, helper);
+    if (counts.ok) setConfirmation({ kind: 'delete', counts: counts.value });
+    else showErrorToast(runtime, counts.error);
+  }
+
+  function leaveForm(outcome: 'archived' | 'restored' | 'deleted'): void {
+    closeConfirmation();
+    showToast(runtime, { message: `${helper.name} was ${outcome}.`, tone: 'info' });
+    navigation.dispatch(outcome === 'deleted' ? StackActions.popToTop() : StackActions.pop());
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        {helper.archived ? (
+          <Button
+            label="Restore"
+            variant="secondary"
+            icon="arrow-undo-outline"
+            onPress={() => setConfirmation({ kind: 'restore' })}
+          />
+        ) : (
+          <Button
+            label="Archive"
+            variant="secondary"
+            icon="archive-outline"
+            onPress={() => setConfirmation({ kind: 'archive' })}
+          />
+        )}
+        <Button
+          label="Delete"
+          variant="destructive"
+          icon="trash-outline"
+          onPress={openDeleteDialog}
+        />
+      </ButtonRow>
+      {confirmation?.kind === 'archive' ? (
+        <ArchiveSheet
+          helper={helper}
+          onArchived={() => leaveForm('archived')}
+          onClose={closeConfirmation}
+        />
+      ) : null}
+      {confirmation?.kind === 'restore' ? (
+        <RestoreSheet
+          helper={helper}
+          onRestored={() => leaveForm('restored')}
+          onClose={closeConfirmation}
+        />
+      ) : null}
+      {confirmation?.kind === 'delete' ? (
+        <DeleteDialog
+          helper={helper}
+          counts={confirmation.counts}
+          onDeleted={() => leaveForm('deleted')}
+          onClose={closeConfirmation}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { Controller, useController } from 'react-hook-form';
+
+import { Banner } from '../../../components/Banner';
+import { CurrencyField } from '../../../components/currency/CurrencyField';
+import { AmountField } from '../../../components/fields/AmountField';
+import { DateField } from '../../../components/fields/DateField';
+import { Field } from '../../../components/fields/Field';
+import { SegmentedControl } from '../../../components/fields/SegmentedControl';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { formatDate } from '../../../core/dates/formatDate';
+import { PAY_TYPE_LABELS, PAY_TYPE_UNITS } from '../../../core/helpers/describePayTerms';
+import { listPayTermsSpans } from '../../../core/helpers/payTerms';
+import { type Helper, PAY_TYPES } from '../../../core/schema';
+import { useAppData, useCurrentDate } from '../../../hooks/useAppData';
+import type { ControlProps } from '../hooks/useHelperForm';
+import { ControlledTextField } from './ControlledTextField';
+import { FormSection } from './FormSection';
+import { SundayPayFields } from './SundayPayFields';
+import { WeeklyOffField } from './WeeklyOffField';
+
+const PAY_TYPE_OPTIONS = PAY_TYPES.map((value) => ({ value, label: PAY_TYPE_LABELS[value] }));
+
+export function PaySection({
+  control,
+  helper,
+}: ControlProps & { helper: Helper | undefined }): ReactElement {
+  const { value: payType, onChange: changePayType } = useController({
+    control,
+    name: 'payType',
+  }).field;
+  const isFirstHelper = useAppData((data) => data.helpers.length === 0);
+
+  return (
+    <FormSection>
+      <SectionHeading title="Pay" icon="wallet-outline" />
+      {helper ? <ScheduledTermsBanner helper={helper} /> : null}
+      <Field label="Pay type">
+        <SegmentedControl
+          accessibilityLabel="Pay type"
+          options={PAY_TYPE_OPTIONS}
+          value={payType}
+          onChange={changePayType}
+        />
+      </Field>
+      <ControlledTextField
+        control={control}
+        name="rate"
+        component={AmountField}
+        label={`Rate per ${PAY_TYPE_UNITS[payType]}`}
+      />
+      {isFirstHelper ? <CurrencyField /> : null}
+      <Controller
+        control={control}
+        name="startDate"
+        render={({ field, fieldState }) => (
+          <DateField
+            label="Start date"
+            hint="Attendance and pay count from this day."
+            value={field.value}
+            onChange={field.onChange}
+            errorMessage={fieldState.error?.message}
+          />
+        )}
+      />
+      <WeeklyOffField control={control} />
+      {payType === 'daily' ? null : (
+        <ControlledTextField
+          control={control}
+          name="paidLeavePerMonth"
+          label="Paid leave days per month"
+          hint="Leave beyond this is unpaid."
+          placeholder="0"
+          keyboardType="number-pad"
+        />
+      )}
+      <SundayPayFields control={control} />
+    </FormSection>
+  );
+}
+
+/** The form edits the newest terms, which are not today's while a change is scheduled. */
+function ScheduledTermsBanner({ helper }: { helper: Helper }): ReactElement | null {
+  const currentDate = useCurrentDate();
+  const newestChange = listPayTermsSpans(helper).slice(1).at(-1);
+  if (!newestChange || newestChange.startDate <= currentDate) return null;
+  return (
+    <Banner
+      message={`This pay applies from ${formatDate(newestChange.startDate)}. Until then the earlier pay applies.`}
+    />
+  );
+}

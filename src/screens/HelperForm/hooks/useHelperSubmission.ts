@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { AppError } from '../../../core/errors';
+import type { HelperFormValues } from '../../../core/helpers/helperForm';
+import { arePayTermsEqual } from '../../../core/helpers/payTerms';
+import { describeError } from '../../../core/messages/describeError';
+import { getLastClosedDate } from '../../../core/periods/closedRanges';
+import type { Helper, HelperInput, IsoDate } from '../../../core/schema';
+import { usePeriodContext } from '../../../hooks/useAppData';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { saveHelper } from '../../../state/commands/helpers';
+import { showErrorToast, showToast } from '../../../state/toast';
+import type { HelperFormApi } from './useHelperForm';
+
+interface HelperSubmission {
+  submitForm: () => Promise<void>;
+  /** Valid input with changed pay terms, which waits for the answer to "From when?". */
+  pendingInput: HelperInput | null;
+  clearPendingInput: () => void;
+  saveInput: (input: HelperInput, effectiveDate: IsoDate) => Promise<void>;
+}
+
+const FIELD_NAMES_BY_ERROR: Partial<Record<AppError['code'], keyof HelperFormValues>> = {
+  colorTaken: 'color',
+  endDateBeforeStartDate: 'startDate',
+  excludesClosedDay: 'startDate',
+  excludesMarkedDay: 'startDate',
+};
+
+export function useHelperSubmission(
+  form: HelperFormApi,
+  helper: Helper | undefined,
+): HelperSubmission {
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const { closedRanges, currentDate } = usePeriodContext();
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const [pendingInput, setPendingInput] = useState<HelperInput | null>(null);
+
+  function needsEffectiveDate(input: HelperInput): boolean {
+    if (!helper || arePayTermsEqual(helper, input)) return false;
+    // Up to the first working day there is no earlier pay that the change could reprice.
+    return (
+      input.startDate < currentDate ||
+      helper.previousPayTerms.length > 0 ||
+      getLastClosedDate(closedRanges, helper.id) !== null
+    );
+  }
+
+  async function saveInput(input: HelperInput, effectiveDate: IsoDate): Promise<void> {
+    const result = await saveHelper(runtime, { input, effectiveDate });
+    setPendingInput(null);
+    if (!result.ok) return showSaveError(result.error);
+
+    showToast(runtime, {
+      message: helper ? 'Changes saved.' : `${input.name} was added.`,
+      tone: 'info',
+    });
+    disableDiscardGuard();
+    navigation.goBack();
+  }
+
+  function showSaveError(error: AppError): void {
+    // The toast is needed even for a field's error, because that field may be scrolled out of view.
+    showErrorToast(runtime, error);
+    const fieldName = FIELD_NAMES_BY_ERROR[error.code];
+    if (fieldName)
+      form.setError(fieldName, { message: describeError(error, runtime.services.locale) });
+  }
+
+  async function handleValidInput(input: HelperInput): Promise<void> {
+    if (needsEffectiveDate(input)) setPendingInput(input);
+    else await saveInput(input, input.startDate);
+  }
+
+  // The form focuses the first invalid field, but one that already has the focus does not scroll.
+  function handleInvalidInput(): void {
+    showToast(runtime, { message: 'Not saved. Check the highlighted fields.', tone: 'error' });
+  }
+
+  return {
+    submitForm: form.handleSubmit(handleValidInput, handleInvalidInput),
+    pendingInput,
+    clearPendingInput: () => setPendingInput(null),
+    saveInput,
+  };
+}
