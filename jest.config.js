@@ -11,6 +11,8 @@ const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern)
   pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
 );
 
+const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/bench/build/'];
+
 // *.test.ts files import no React Native and run once. *.test.tsx files run on both platforms.
 const nodeProject = {
   displayName: 'node',
@@ -18,6 +20,7 @@ const nodeProject = {
   testMatch: ['**/*.test.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleWarnings.ts'],
   transformIgnorePatterns,
+  modulePathIgnorePatterns,
 };
 
 const platformProjects = ['android', 'ios'].map((platform) => ({
@@ -28,6 +31,7 @@ const platformProjects = ['android', 'ios'].map((platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleWarnings.ts', '<rootDir>/test/setup.ts'],
   transformIgnorePatterns,
+  modulePathIgnorePatterns,
 }));
 
 module.exports = { testTimeout: 120000, projects: [nodeProject, ...platformProjects] };

@@ -1,6 +1,6 @@
 import type { DeviceLocale } from '../core/locale';
 import type { Result } from '../core/result';
-import type { DayStatus, IsoDate } from '../core/schema';
+import type { WidgetSnapshot } from '../core/schema';
 import type { Repository } from '../storage/repository';
 
 export interface Clock {
@@ -45,13 +45,6 @@ export interface PickedFile {
 export interface FilePicker {
   /** The value is null when the user cancels. */
   pickFile(): Promise<Result<PickedFile | null>>;
-}
-
-/** Everything that a widget draws from. It holds no amount and no phone number. */
-export interface WidgetSnapshot {
-  date: IsoDate;
-  currencySymbol: string;
-  helpers: { id: string; name: string; color: string; status: DayStatus }[];
 }
 
 /** Both methods reject on failure. */
