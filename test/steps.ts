@@ -1,0 +1,78 @@
+// What a user does in the app that renderApp has mounted. Each step waits until the app is idle.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { formatDate } from '../src/core/dates/formatDate';
+import { waitUntilIdle } from './renderApp';
+
+type Name = string | RegExp;
+
+async function pressControl(role: string, name: Name) {
+  await fireEvent.press(screen.getByRole(role, { name, disabled: false }));
+  await waitUntilIdle();
+}
+
+export function openTab(name: string) {
+  return pressControl('tab', name);
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+export function selectOption(name: Name) {
+  return pressControl('radio', name);
+}
+
+export function toggleSwitch(name: Name) {
+  return pressControl('switch', name);
+}
+
+export function toggleCheckbox(name: Name) {
+  return pressControl('checkbox', name);
+}
+
+export async function longPressButton(name: Name) {
+  await fireEvent(screen.getByRole('button', { name }), 'longPress');
+  await waitUntilIdle();
+}
+
+/** Delivers both presses before React renders or a promise settles. */
+export async function doublePressButton(name: Name) {
+  const { onClick } = screen.getByRole('button', { name }).props;
+  await act(() => {
+    onClick({ nativeEvent: {} });
+    onClick({ nativeEvent: {} });
+  });
+  await waitUntilIdle();
+}
+
+/** Replaces the field's text and leaves the field. */
+export async function typeInField(label: Name, text: string) {
+  const input = screen.getByLabelText(label);
+  await fireEvent.changeText(input, text);
+  await fireEvent(input, 'blur');
+  await waitUntilIdle();
+}
+
+/** Opens the date field named `label`, steps to the month of `date` and picks it. */
+export async function pickDate(label: string, date: string) {
+  await pressButton(new RegExp(`^${label}: `));
+  const dayName = new RegExp(`^${formatDate(date, 'full')}`);
+  while (!screen.queryByRole('button', { name: dayName })) {
+    const [shownMonth] = screen
+      .getByLabelText(/choose month and year$/)
+      .props.accessibilityLabel.split(',');
+    await pressButton(
+      new Date(`15 ${shownMonth}`) < new Date(date) ? 'Next month' : 'Previous month',
+    );
+  }
+  await pressButton(dayName);
+}
+
+/** Delivers `url` as the system does when a widget is tapped while the app runs. */
+export async function openLink(url: string) {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await act(() => listener({ url }));
+  await waitUntilIdle();
+}
