@@ -18,7 +18,7 @@ test.each([
 test('a file for several helpers names only the period', () => {
   const week = { startDate: '2026-06-29', endDate: '2026-07-05' };
 
-  expect(buildPayslipFileName(['Asha', 'Ravi'], week)).toBe('Payslip-29-Jun-5-Jul-2026.pdf');
+  expect(buildPayslipFileName(['Asha', 'Ravi'], week)).toBe('Payslip-29-Jun-to-5-Jul-2026.pdf');
 });
 
 test('the longest name stays within 255 bytes', () => {

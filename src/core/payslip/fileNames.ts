@@ -19,7 +19,8 @@ interface FileNameInput {
 export function buildFileName({ title, helpers, range, extension }: FileNameInput): string {
   const helperName = helpers.length === 1 ? (helpers[0]?.name ?? '') : '';
   const truncatedName = [...helperName].slice(0, MAX_NAME_CODE_POINT_COUNT).join('');
-  const words = `${title} ${truncatedName} ${formatDateRange(range)}`.split(NON_WORD_CHARACTERS);
+  const period = formatDateRange(range).replace('–', ' to ');
+  const words = `${title} ${truncatedName} ${period}`.split(NON_WORD_CHARACTERS);
   return `${words.join('-')}.${extension}`;
 }
 

@@ -1,0 +1,52 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+
+import { formatDateRange } from '../../core/dates/formatDate';
+import { getPeriodRange } from '../../core/dates/ranges';
+import type { OpenReportItem } from '../../core/reports/calculateReport';
+import { useEarlierOpenPeriods, type HelperPeriod } from '../../hooks/useEarlierOpenPeriods';
+import { Banner } from '../Banner';
+import { TextButton } from '../TextButton';
+
+function listFirstPeriods(items: readonly OpenReportItem[]): HelperPeriod[] {
+  return items
+    .filter((item, index) => item.helper !== items[index - 1]?.helper)
+    .map(({ helper, breakdown }) => ({ helper, period: getPeriodRange(breakdown) }));
+}
+
+/**
+ * Points out the open periods with attendance that precede the ones about to be closed.
+ * `items` must be memoised, and each helper's must be adjacent and in date order.
+ */
+export function EarlierPeriodsBanner({
+  items,
+}: {
+  items: readonly OpenReportItem[];
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const earlierPeriods = useEarlierOpenPeriods(useMemo(() => listFirstPeriods(items), [items]));
+  const [firstPeriod, ...otherPeriods] = earlierPeriods;
+  if (!firstPeriod) return null;
+
+  const { helper, period } = firstPeriod;
+  const periodText = formatDateRange(period);
+  const hasSeveralPeriods = otherPeriods.length > 0;
+  return (
+    <Banner
+      tone="warning"
+      title={
+        hasSeveralPeriods
+          ? `${earlierPeriods.length} earlier periods are still open`
+          : 'An earlier period is still open'
+      }
+      message={`${helper.name} has marked days in ${periodText} that this close doesn't pay.`}
+    >
+      <TextButton
+        label={`Review ${periodText}`}
+        onPress={() =>
+          navigation.dispatch(StackActions.push('ClosePeriod', { helperId: helper.id, period }))
+        }
+      />
+    </Banner>
+  );
+}

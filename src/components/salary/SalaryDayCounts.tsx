@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../constants/tokens';
+import type { PayslipRow } from '../../core/payslip/payslip';
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { joinLabels } from '../joinLabels';
+import { Text } from '../Text';
+
+/** The payable and unpaid days of a payslip, each total above its kinds of day. */
+export function SalaryDayCounts({ rows }: { rows: readonly PayslipRow[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      {rows.map(({ label, value, detail, isTotal }, index) => {
+        const variant = isTotal ? 'label' : 'caption';
+        const color = isTotal ? 'text' : 'muted';
+        return (
+          <View
+            key={index}
+            accessible
+            accessibilityLabel={joinLabels([`${label}: ${value}`, detail])}
+            style={[styles.row, isTotal && index > 0 && styles.laterTotalRow]}
+          >
+            <Text variant={variant} color={color} style={styles.label}>
+              {joinLabels([label, detail], ' · ')}
+            </Text>
+            <Text variant={variant} color={color}>
+              {value}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  container: {
+    gap: SPACING.xxs,
+    padding: SPACING.md,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.background,
+  },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  laterTotalRow: { marginTop: SPACING.sm },
+  label: { flex: 1 },
+}));

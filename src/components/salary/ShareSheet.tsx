@@ -1,0 +1,75 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { describeCoverage, listHelpers } from '../../core/payslip/coverage';
+import { getPayslipLanguageName } from '../../core/payslip/languages';
+import type { PayslipSource } from '../../core/payslip/payslip';
+import type { Helper } from '../../core/schema';
+import { useRuntime } from '../../hooks/useRuntime';
+import { sharePayslipsPdf, sharePayslipsText } from '../../state/commands/sharing';
+import { Banner } from '../Banner';
+import { Field } from '../fields/Field';
+import { SegmentedControl } from '../fields/SegmentedControl';
+import { BottomSheet } from '../overlays/BottomSheet';
+import { ShareOption } from './ShareOption';
+
+interface ShareSheetProps {
+  /** Must not be empty. */
+  sources: readonly PayslipSource[];
+  onClose: () => void;
+  /** Further `ShareOption` elements. */
+  children?: ReactNode;
+}
+
+function getOwnLanguageLabel([helper, ...otherHelpers]: readonly Helper[]): string {
+  return helper && otherHelpers.length === 0
+    ? getPayslipLanguageName(helper.payslipLanguage)
+    : "Each helper's own";
+}
+
+/** Offers the payslips of `sources` as a chat message or a PDF. Open while it is mounted. */
+export function ShareSheet({ sources, onClose, children }: ShareSheetProps): ReactElement {
+  const runtime = useRuntime();
+  const [languageChoice, setLanguageChoice] = useState<'own' | 'en'>('own');
+  const request = { sources, language: languageChoice === 'en' ? languageChoice : undefined };
+  const helpers = listHelpers(sources);
+
+  return (
+    <BottomSheet title="Share" subtitle={describeCoverage(sources)} onClose={onClose}>
+      {sources.some((source) => source.salaryRecordId === null) ? (
+        <Banner message="Pay that isn't closed yet is marked as provisional." />
+      ) : null}
+      {helpers.some((helper) => helper.payslipLanguage !== 'en') ? (
+        <Field label="Payslip language">
+          <SegmentedControl
+            accessibilityLabel="Payslip language"
+            options={[
+              { value: 'own', label: getOwnLanguageLabel(helpers) },
+              { value: 'en', label: 'English' },
+            ]}
+            value={languageChoice}
+            onChange={setLanguageChoice}
+          />
+        </Field>
+      ) : null}
+      <ShareOption
+        icon="chatbubble-ellipses-outline"
+        title="Text message"
+        subtitle={
+          helpers.length > 1 ? "A list of everyone's net pay" : 'Every step, ready for a chat'
+        }
+        onShare={() => sharePayslipsText(runtime, request)}
+        onSuccess={onClose}
+      />
+      <ShareOption
+        icon="document-text-outline"
+        title="PDF"
+        subtitle={
+          sources.length > 1 ? 'A summary and every payslip' : 'An A4 payslip to print and sign'
+        }
+        onShare={() => sharePayslipsPdf(runtime, request)}
+        onSuccess={onClose}
+      />
+      {children}
+    </BottomSheet>
+  );
+}

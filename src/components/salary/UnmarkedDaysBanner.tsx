@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+
+import { describeMarkedDays } from '../../core/messages/bulkMarkingMessages';
+import { describeHelpers } from '../../core/payslip/coverage';
+import { formatDateList } from '../../core/payslip/formatDateList';
+import type { OpenReportItem } from '../../core/reports/calculateReport';
+import { listUnmarkedDays, type UnmarkedDay } from '../../core/reports/reportItems';
+import { formatCount } from '../../core/text';
+import { useErrorMessages } from '../../hooks/useErrorMessages';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useUndoToast } from '../../hooks/useUndoToast';
+import { markDaysPresent } from '../../state/commands/bulkAttendance';
+import { Banner } from '../Banner';
+import { TextButton } from '../TextButton';
+import { UnmarkedDaysSheet } from './UnmarkedDaysSheet';
+
+function describeDays(days: readonly UnmarkedDay[]): string {
+  const helpers = [...new Set(days.map((day) => day.helper))];
+  const dates = [...new Set(days.map((day) => day.date))].sort();
+  return `${describeHelpers(helpers)}: ${formatDateList(dates)}`;
+}
+
+/** Lists the unmarked working days of `items` and lets the user mark them. Hidden without any. */
+export function UnmarkedDaysBanner({ items }: { items: readonly OpenReportItem[] }): ReactElement {
+  const runtime = useRuntime();
+  const showUndoToast = useUndoToast();
+  const { showError } = useErrorMessages();
+  // A copy from when the sheet opened, so that a row stays in place while its status is cycled.
+  const [reviewedDays, setReviewedDays] = useState<UnmarkedDay[] | null>(null);
+  const days = listUnmarkedDays(items);
+
+  async function markAllPresent(): Promise<void> {
+    const helperDays = days.map(({ helper, date }) => ({ helperId: helper.id, date }));
+    const marking = await markDaysPresent(runtime, helperDays);
+    if (!marking.ok) return showError(marking.error);
+    setReviewedDays(null);
+    showUndoToast(describeMarkedDays(marking.value, 'present'), marking.value.changes);
+  }
+
+  return (
+    <>
+      {days.length > 0 ? (
+        <Banner
+          tone="warning"
+          title={formatCount(days.length, 'unmarked day is unpaid', 'unmarked days are unpaid')}
+          message={describeDays(days)}
+        >
+          <TextButton
+            label="Review"
+            accessibilityLabel="Review unmarked days"
+            onPress={() => setReviewedDays(days)}
+          />
+          <TextButton label="Mark all present" onPress={markAllPresent} />
+        </Banner>
+      ) : null}
+      {reviewedDays ? (
+        <UnmarkedDaysSheet
+          days={reviewedDays}
+          remainingDayCount={days.length}
+          onMarkRemainingDays={markAllPresent}
+          onClose={() => setReviewedDays(null)}
+        />
+      ) : null}
+    </>
+  );
+}

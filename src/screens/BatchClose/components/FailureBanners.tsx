@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { groupBy } from '../../../core/collections';
+import { indexHelpers } from '../../../core/helpers/helperLists';
+import { useAppData } from '../../../hooks/useAppData';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
+import type { CloseOutcome } from '../../../state/commands/closing';
+
+/** Names the helpers who were not closed, in one banner per cause. */
+export function FailureBanners({ failures }: Pick<CloseOutcome, 'failures'>): ReactElement[] {
+  const { getErrorMessage } = useErrorMessages();
+  const helpersById = useAppData((data) => indexHelpers(data.helpers));
+  const failuresByMessage = groupBy(failures, (failure) => getErrorMessage(failure.error));
+  return Array.from(failuresByMessage, ([message, sameFailures]) => {
+    const names = sameFailures.flatMap(({ helperId }) => helpersById.get(helperId)?.name ?? []);
+    return (
+      <Banner
+        key={message}
+        tone="danger"
+        title={`Not closed: ${names.join(', ')}`}
+        message={message}
+      />
+    );
+  });
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { TextButton } from '../../../components/TextButton';
+import { formatDateRange } from '../../../core/dates/formatDate';
+import { getPeriodRange } from '../../../core/dates/ranges';
+import { findOverlappingRecord } from '../../../core/ledger/ledger';
+import { listOpenParts } from '../../../core/periods/payPeriods';
+import type { DateRange, Helper } from '../../../core/schema';
+import { formatCount } from '../../../core/text';
+import { useAppData, usePeriodContext } from '../../../hooks/useAppData';
+
+interface OverlapBannerProps {
+  helpers: readonly Helper[];
+  range: DateRange;
+  onSelectRange: (range: DateRange) => void;
+}
+
+/** Names the first saved record that `range` overlaps and offers that helper's open parts. */
+export function OverlapBanner({
+  helpers,
+  range,
+  onSelectRange,
+}: OverlapBannerProps): ReactElement | null {
+  const ledgers = useAppData((data) => data.ledgers);
+  const periodContext = usePeriodContext();
+  const [overlap, ...otherOverlaps] = helpers.flatMap((helper) => {
+    const ledger = ledgers.get(helper.id);
+    const record = ledger && findOverlappingRecord(ledger, range);
+    return record ? { helper, record } : [];
+  });
+  if (!overlap) return null;
+
+  const openParts = listOpenParts(overlap.helper, range, periodContext);
+  const period = formatDateRange(getPeriodRange(overlap.record));
+  const otherHelpersText =
+    otherOverlaps.length > 0
+      ? `, and ${formatCount(otherOverlaps.length, 'other helper has', 'other helpers have')} closed days too`
+      : '';
+  return (
+    <Banner
+      icon="lock-closed"
+      title="These dates overlap a saved record"
+      message={`${period} is already closed for ${overlap.helper.name}${otherHelpersText}. No day is paid twice.`}
+    >
+      {openParts.length === 0
+        ? null
+        : openParts.map((openPart) => (
+            <TextButton
+              key={openPart.startDate}
+              label={`Use ${formatDateRange(openPart)}`}
+              onPress={() => onSelectRange(openPart)}
+            />
+          ))}
+    </Banner>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { LinkCard } from '../../../components/LinkCard';
+import { sumBy } from '../../../core/collections';
+import { formatSum } from '../../../core/payslip/totals';
+import { listAmountsDue } from '../../../core/reports/savedRecords';
+import { formatCount } from '../../../core/text';
+import { useAppData } from '../../../hooks/useAppData';
+import { useFilteredHelpers } from '../../../hooks/useFilteredHelpers';
+import { useServices } from '../../../hooks/useRuntime';
+
+/** Shows what is still due on every saved record, whatever period the report shows. */
+export function SavedRecordsLink({
+  helperId,
+}: {
+  helperId: string | undefined;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const { locale } = useServices();
+  const loadedLedgers = useAppData((data) => data.ledgers);
+  const ledgers = useFilteredHelpers(helperId).flatMap(({ id }) => loadedLedgers.get(id) ?? []);
+  const recordCount = sumBy(ledgers, (ledger) => ledger.salaryRecords.length);
+  if (recordCount === 0) return null;
+
+  const amountsDue = ledgers.flatMap(listAmountsDue);
+  const isAllPaid = amountsDue.length === 0;
+  return (
+    <LinkCard
+      icon="archive-outline"
+      title="Saved records"
+      subtitle={
+        isAllPaid
+          ? `${formatCount(recordCount, 'record')}, nothing due`
+          : `${formatSum(amountsDue, locale)} still due`
+      }
+      tone={isAllPaid ? 'primary' : 'warning'}
+      onPress={() => navigation.navigate('SavedRecords', { helperId })}
+    />
+  );
+}

@@ -1,0 +1,224 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createAdjustment, createEntries, createHelper, createPayment } from '../../builders';
+import { readStoredDataset } from '../../createTestRuntime';
+import { isWriteCall } from '../../fakes/createMemoryKeyValueStore';
+import { renderApp } from '../../renderApp';
+import { doublePressButton, openTab, pressButton, selectOption, toggleCheckbox } from '../../steps';
+
+/** Opens the payday of Asha's June (9,000.00) and Ravi's two weeks (700.00 each). */
+async function openPayday(options = {}) {
+  const { services } = await renderApp({
+    currentDate: '2026-07-01',
+    helpers: [
+      createHelper({ id: 'asha', location: 'Flat 2', payType: 'monthly', rate: 9000_00 }),
+      createHelper({
+        id: 'ravi',
+        name: 'Ravi',
+        location: 'Shop',
+        payType: 'weekly',
+        rate: 700_00,
+        startDate: '2026-06-15',
+      }),
+    ],
+    attendanceEntries: [
+      ...createEntries('present', '2026-06-01', '2026-06-30', 'asha'),
+      ...createEntries('present', '2026-06-15', '2026-06-28', 'ravi'),
+    ],
+    ...options,
+  });
+  await pressButton(/^Pay due/);
+  await pressButton('Close & save');
+  return services;
+}
+
+async function readSavedNets(services) {
+  const { salaryRecords } = await readStoredDataset(services);
+  return salaryRecords.map(({ helperId, net }) => [helperId, net]);
+}
+
+const ALL_NETS = [
+  ['asha', 9000_00],
+  ['ravi', 700_00],
+  ['ravi', 700_00],
+];
+
+describe('choices', () => {
+  test('an unselected helper stays open', async () => {
+    const services = await openPayday();
+
+    await toggleCheckbox(/^Ravi/);
+    await pressButton('Close & save 1 period');
+
+    expect(await readSavedNets(services)).toEqual([['asha', 9000_00]]);
+  });
+
+  test('one location can be selected alone', async () => {
+    const services = await openPayday();
+
+    await toggleCheckbox(/^Everyone/);
+    await toggleCheckbox(/^Shop/);
+    await pressButton('Close & save 2 periods');
+
+    expect(await readSavedNets(services)).toEqual([
+      ['ravi', 700_00],
+      ['ravi', 700_00],
+    ]);
+  });
+
+  test('the chosen method applies to every payment', async () => {
+    const services = await openPayday();
+
+    await pressButton('Paid by: Cash');
+    await selectOption('Bank transfer');
+    await pressButton('Close & save 3 periods');
+
+    const { payments } = await readStoredDataset(services);
+    expect(payments.map((payment) => payment.paymentMethod)).toEqual(Array(3).fill('bankTransfer'));
+  });
+
+  test('"Pay later" leaves the whole net pay due in Reports', async () => {
+    await openPayday();
+
+    await selectOption('Pay later');
+    await pressButton('Close & save 3 periods');
+    await pressButton('Done');
+
+    expect(
+      screen.getByRole('button', { name: 'Saved records, ₹10,400.00 still due' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a payment kept from a reopened record is not paid again', async () => {
+    const services = await openPayday({
+      payments: [createPayment({ helperId: 'asha', amount: 8700_00 })],
+    });
+
+    await pressButton('Close & save 3 periods');
+
+    const { payments } = await readStoredDataset(services);
+    expect(payments.map((payment) => payment.amount)).toEqual([8700_00, 300_00, 700_00, 700_00]);
+  });
+
+  test("an advance is taken once from a helper's several periods", async () => {
+    await openPayday({ adjustments: [createAdjustment({ helperId: 'ravi', amount: 1000_00 })] });
+
+    expect(
+      screen.getByRole('checkbox', { name: 'Ravi, ₹400.00, 15–28 Jun 2026 · 2 periods' }),
+    ).toBeChecked();
+  });
+
+  test('closing the current month points out the earlier open periods', async () => {
+    await openPayday();
+    await pressButton('Back');
+
+    await pressButton('Month');
+    await pressButton('Close & save');
+
+    expect(screen.getByText('3 earlier periods are still open')).toBeOnTheScreen();
+  });
+
+  test('Today drops its "Pay due" card once everyone is closed', async () => {
+    await openPayday();
+
+    await pressButton('Close & save 3 periods');
+    await pressButton('Done');
+    await openTab('Today');
+
+    expect(screen.queryByRole('button', { name: /^Pay due,/ })).toBeNull();
+  });
+});
+
+describe('failures', () => {
+  /** A clock that is set back leaves Ravi's weeks in the future, so only his close is refused. */
+  async function closeWithRaviFailing() {
+    const services = await openPayday({
+      helpers: [
+        createHelper({ id: 'asha', archived: true, endDate: '2026-06-10' }),
+        createHelper({
+          id: 'ravi',
+          name: 'Ravi',
+          payType: 'weekly',
+          rate: 700_00,
+          startDate: '2026-06-15',
+        }),
+      ],
+    });
+    services.clock.setDate('2026-06-12');
+    await pressButton('Close & save 3 periods');
+    return services;
+  }
+
+  test('a helper who cannot be closed is named with the cause', async () => {
+    await closeWithRaviFailing();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Not closed: RaviThis period has no days to pay.',
+    );
+  });
+
+  test("one helper's failure does not stop the others", async () => {
+    const services = await closeWithRaviFailing();
+
+    expect(await readSavedNets(services)).toEqual([['asha', 5000_00]]);
+  });
+
+  test('a retry closes only the helper who failed', async () => {
+    const services = await closeWithRaviFailing();
+
+    services.clock.setDate('2026-07-01');
+    await act(() => services.appLifecycle.enterForeground());
+    await pressButton('Try again');
+    await pressButton('Close & save 2 periods');
+
+    expect(await readSavedNets(services)).toEqual([
+      ['asha', 5000_00],
+      ['ravi', 700_00],
+      ['ravi', 700_00],
+    ]);
+  });
+
+  test('a failed write closes nobody', async () => {
+    const services = await openPayday();
+    services.keyValueStore.shouldFail = isWriteCall;
+
+    await pressButton('Close & save 3 periods');
+
+    expect(screen.getByText('Not closed: Asha, Ravi')).toBeOnTheScreen();
+    expect(await readSavedNets(services)).toEqual([]);
+  });
+
+  test('a retry after a failed write closes everyone once', async () => {
+    const services = await openPayday();
+    services.keyValueStore.shouldFail = isWriteCall;
+    await pressButton('Close & save 3 periods');
+
+    services.keyValueStore.shouldFail = () => false;
+    await pressButton('Try again');
+    await pressButton('Close & save 3 periods');
+
+    expect(await readSavedNets(services)).toEqual(ALL_NETS);
+  });
+
+  test('a double tap closes once and reports no failure', async () => {
+    const services = await openPayday();
+
+    await doublePressButton('Close & save 3 periods');
+
+    expect(await readSavedNets(services)).toEqual(ALL_NETS);
+    expect(screen.queryByText(/^Not closed:/)).toBeNull();
+  });
+
+  test('refused sharing shows an error and changes nothing', async () => {
+    const services = await openPayday();
+    await pressButton('Close & save 3 periods');
+    const storedValues = new Map(services.keyValueStore.values);
+    services.printing.sharePdf.mockResolvedValue({ ok: false, error: { code: 'sharingFailed' } });
+
+    await pressButton('Share payslips');
+    await pressButton(/^PDF/);
+
+    expect(screen.getByText("Couldn't share. Nothing was changed.")).toBeOnTheScreen();
+    expect(services.keyValueStore.values).toEqual(storedValues);
+  });
+});
