@@ -123,8 +123,7 @@ const COMMANDS: Record<string, (runtime: TestRuntime) => Promise<Result<unknown>
   deletePayment: (runtime) => deletePayment(runtime, { helperId, paymentId: 'payment-1' }),
   updateSettings: (runtime) => updateSettings(runtime, { weekStart: 0 }),
   dismissBackupReminder,
-  confirmExport: (runtime) =>
-    confirmExport(runtime, { fileName: 'backup.json', exportedAt: TIMESTAMP }),
+  confirmExport: (runtime) => confirmExport(runtime, { exportedAt: TIMESTAMP }),
   'changeCurrency (same exponent)': (runtime) => changeCurrency(runtime, 'EUR'),
   'changeCurrency (rescaling)': (runtime) => changeCurrency(runtime, 'JPY'),
   importBackup: (runtime) => importBackup(runtime, createBackup()),

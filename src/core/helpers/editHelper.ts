@@ -1,8 +1,7 @@
 import { type ClosedRanges, getLastClosedDate, listClosedRanges } from '../periods/closedRanges';
 import { createFailure, createSuccess, type Result, SUCCESS } from '../result';
 import type { Helper, HelperInput, IsoDate } from '../schema';
-import { HELPER_COLORS } from './helperColors';
-import { listActiveHelpers } from './helperLists';
+import { indexColorOwners, isPaletteFull } from './helperColors';
 import { arePayTermsEqual, changePayTerms, extractPayTerms } from './payTerms';
 
 /** Returns the other active helper who has this colour, unless the whole palette is taken. */
@@ -10,10 +9,8 @@ export function findColorConflict(
   helpers: readonly Helper[],
   { id, color }: Pick<Helper, 'id' | 'color'>,
 ): Helper | undefined {
-  const otherHelpers = listActiveHelpers(helpers).filter((helper) => helper.id !== id);
-  const ownersByColor = new Map(otherHelpers.map((helper) => [helper.color.toLowerCase(), helper]));
-  const isPaletteFull = HELPER_COLORS.every(({ hex }) => ownersByColor.has(hex));
-  return isPaletteFull ? undefined : ownersByColor.get(color.toLowerCase());
+  const ownersByColor = indexColorOwners(helpers, id);
+  return isPaletteFull(ownersByColor) ? undefined : ownersByColor.get(color.toLowerCase());
 }
 
 export function buildNewHelper(input: HelperInput, createdAt: string): Helper {

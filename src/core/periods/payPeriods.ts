@@ -94,8 +94,15 @@ export function getDateAfterLastClose(helper: Helper, closedRanges: ClosedRanges
   return lastClosedDate === null ? helper.startDate : shiftDate(lastClosedDate, 1);
 }
 
-/** Returns the date from which new pay terms apply by default: the current period's first open day. */
+/**
+ * Returns the date from which new pay terms apply by default: the current period's first open day.
+ * It is never before the newest terms began, so editing them does not reprice the days before a raise.
+ */
 export function getDefaultEffectiveDate(helper: Helper, context: PeriodContext): IsoDate {
   const { startDate } = getPayPeriod(helper, context.currentDate, context.weekStart);
-  return getMaxDate(startDate, getDateAfterLastClose(helper, context.closedRanges));
+  const firstOpenDate = getMaxDate(startDate, getDateAfterLastClose(helper, context.closedRanges));
+  const previousTerms = helper.previousPayTerms.at(-1);
+  return previousTerms
+    ? getMaxDate(firstOpenDate, shiftDate(previousTerms.endDate, 1))
+    : firstOpenDate;
 }

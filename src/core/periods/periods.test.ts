@@ -177,6 +177,13 @@ describe('getDefaultEffectiveDate', () => {
     expect(getDefaultEffectiveDate(monthlyHelper, createContext('07-10'))).toBe('2026-07-01');
   });
 
+  test('is not before a raise in the current period', () => {
+    const previousPayTerms = [{ ...extractPayTerms(monthlyHelper), endDate: '2026-06-21' }];
+    expect(
+      getDefaultEffectiveDate({ ...monthlyHelper, previousPayTerms }, createContext('06-25')),
+    ).toBe('2026-06-22');
+  });
+
   test('skips the closed part of the current period', () => {
     expect(getDefaultEffectiveDate(monthlyHelper, createContext('06-20', ['06-01..06-15']))).toBe(
       '2026-06-16',

@@ -27,8 +27,10 @@ export const positiveAmountSchema = z
   .min(1, 'Enter an amount above zero.')
   .max(MAX_AMOUNT, 'This amount is too large.');
 
+/** One line of text: a pasted line break or tab becomes a space. */
 export const shortTextSchema = z
   .string()
+  .overwrite((text) => text.replace(/\p{Cc}+/gu, ' '))
   .trim()
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 

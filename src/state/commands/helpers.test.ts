@@ -28,6 +28,13 @@ describe('saveHelper', () => {
     expect(savedHelper).toMatchObject({ name: 'Asha', category: 'Cook', location: null });
   });
 
+  test('replaces a pasted line break in the name with a space', async () => {
+    const input = { ...helper, name: 'Asha\r\nDevi' };
+    expect(unwrapResult(await saveHelper(await createTestRuntime(), { input })).name).toBe(
+      'Asha Devi',
+    );
+  });
+
   test.each([
     [{ name: ' ' }, 'name'],
     [{ rate: 0 }, 'rate'],
