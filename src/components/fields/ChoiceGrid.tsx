@@ -25,7 +25,7 @@ interface ChoiceGridProps<Value extends OptionValue> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   /** A row holds fewer options when their labels do not fit. */
-  maxColumnCount?: keyof typeof MIN_CHOICE_WIDTHS;
+  maxColumnCount?: keyof typeof MIN_CELL_WIDTHS;
 }
 
 // Just under an equal share, so that rounding cannot wrap the last cell of a row.

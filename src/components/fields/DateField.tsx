@@ -35,7 +35,7 @@ export function DateField({
         style={[styles.trigger, Boolean(fieldProps.errorMessage) && styles.invalidTrigger]}
       >
         <Icon name="calendar-outline" color="primary" />
-        <Text variant="bodyStrong" color="primary" style={styles.date}>
+        <Text variant="label" color="primary" style={styles.date}>
           {dateText}
         </Text>
       </Pressable>

@@ -7,6 +7,7 @@ import type { DateRange } from '../../core/schema';
 import type { DateLimits } from '../calendar/dateLimits';
 import { DateField } from './DateField';
 import { FieldMessage, type FieldMessageProps } from './Field';
+import { FieldRow } from './FieldRow';
 
 interface DateRangeFieldProps extends FieldMessageProps, DateLimits {
   value: DateRange;
@@ -23,28 +24,24 @@ export function DateRangeField({
 }: DateRangeFieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
-        <View style={styles.column}>
-          <DateField
-            label="From"
-            value={value.startDate}
-            onChange={(startDate) =>
-              onChange({ startDate, endDate: getMaxDate(startDate, value.endDate) })
-            }
-            {...limits}
-          />
-        </View>
-        <View style={styles.column}>
-          <DateField
-            label="To"
-            value={value.endDate}
-            onChange={(endDate) =>
-              onChange({ startDate: getMinDate(value.startDate, endDate), endDate })
-            }
-            {...limits}
-          />
-        </View>
-      </View>
+      <FieldRow>
+        <DateField
+          label="From"
+          value={value.startDate}
+          onChange={(startDate) =>
+            onChange({ startDate, endDate: getMaxDate(startDate, value.endDate) })
+          }
+          {...limits}
+        />
+        <DateField
+          label="To"
+          value={value.endDate}
+          onChange={(endDate) =>
+            onChange({ startDate: getMinDate(value.startDate, endDate), endDate })
+          }
+          {...limits}
+        />
+      </FieldRow>
       <FieldMessage hint={hint} errorMessage={errorMessage} />
     </View>
   );
@@ -52,6 +49,4 @@ export function DateRangeField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, minWidth: '45%' },
 });

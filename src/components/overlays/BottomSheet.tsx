@@ -38,8 +38,10 @@ export function BottomSheet({
   const { confirmDiscard } = useDialogs();
   const { height: windowHeight } = useWindowDimensions();
 
-  async function dismissSheet(): Promise<void> {
-    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  async function dismissSheet(): Promise<boolean> {
+    const canClose = !hasUnsavedChanges || (await confirmDiscard());
+    if (canClose) onClose();
+    return canClose;
   }
 
   const header = (
@@ -69,7 +71,7 @@ export function BottomSheet({
   );
 
   return (
-    <Overlay>
+    <Overlay onDismissalRequest={dismissSheet}>
       <SheetFrame header={header} onDismiss={() => void dismissSheet()}>
         {layout === 'list' ? (
           <View style={[styles.list, { height: windowHeight * LIST_HEIGHT_RATIO }]}>

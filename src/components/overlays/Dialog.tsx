@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { Dialog as PaperDialog } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS, RADIUS, SPACING } from '../../constants/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
@@ -20,20 +21,28 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+const MAX_WIDTH = 400;
 const ENTERING_ANIMATION = FadeIn.duration(DURATION_MS.short);
 
 /** Open while it is mounted. For a question without fields, use `useDialogs`. */
 export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  const size = useDialogSize();
+
+  function dismissDialog(): boolean {
+    onClose?.();
+    return onClose !== undefined;
+  }
+
   return (
-    <Overlay>
+    <Overlay onDismissalRequest={dismissDialog}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <Animated.View entering={ENTERING_ANIMATION} style={styles.viewport}>
           <PaperDialog
             visible
             dismissable={onClose !== undefined}
             onDismiss={onClose}
-            style={styles.dialog}
+            style={[styles.dialog, size]}
             testID="dialog"
           >
             <View style={styles.body}>
@@ -59,12 +68,20 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
   );
 }
 
+/** Percentages would not work on iOS, where Paper splits the style between two nested views. */
+function useDialogSize(): { width: number; maxHeight: number } {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return {
+    width: Math.min(width - 2 * SPACING.xl, MAX_WIDTH),
+    maxHeight: height - insets.top - insets.bottom - keyboardHeight - 2 * SPACING.sm,
+  };
+}
+
 const useStyles = createStyleHook((colors) => ({
   viewport: { flex: 1 },
   dialog: {
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '94%',
     alignSelf: 'center',
     marginHorizontal: 0,
     marginVertical: 0,

@@ -1,23 +1,29 @@
-import { type ReactElement, type ReactNode, useId, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffectEvent, useId, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
-import { pushOverlay, useOverlayStack } from './overlayStack';
+import { type OverlayEntry, pushOverlay, useOverlayStack } from './overlayStack';
+
+interface OverlayProps {
+  onDismissalRequest: OverlayEntry['requestDismissal'];
+  children: ReactNode;
+}
 
 /** A full-screen layer above the navigator. Screen readers reach only the top layer. */
-export function Overlay({ children }: { children: ReactNode }): ReactElement {
-  const overlayId = useId();
+export function Overlay({ onDismissalRequest, children }: OverlayProps): ReactElement {
+  const id = useId();
   const stack = useOverlayStack();
-  const isCovered = useStore(stack, ({ overlayIds }) =>
-    overlayIds.slice(0, -1).includes(overlayId),
+  const isCovered = useStore(stack, ({ overlays }) =>
+    overlays.slice(0, -1).some((overlay) => overlay.id === id),
   );
+  const handleDismissalRequest = useEffectEvent(onDismissalRequest);
 
   // A layout effect runs before the Portal mounts `children`, so it cannot undo their autoFocus.
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    return pushOverlay(stack, overlayId);
-  }, [stack, overlayId]);
+    return pushOverlay(stack, { id, requestDismissal: () => handleDismissalRequest() });
+  }, [stack, id]);
 
   return (
     <Portal>

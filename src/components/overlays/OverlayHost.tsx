@@ -1,11 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useStore } from 'zustand';
 
 import { RequestChoiceContext } from '../../hooks/useDialogs';
 import { ChoiceDialog } from './ChoiceDialog';
-import { createOverlayStack, OverlayStackContext, useOverlayStack } from './overlayStack';
+import { createOverlayStack, OverlayStackContext, useHasOverlay } from './overlayStack';
 import { ToastHost } from './ToastHost';
 import { usePendingChoice } from './usePendingChoice';
 
@@ -30,7 +29,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 }
 
 function BaseLayer({ children }: { children: ReactNode }): ReactElement {
-  const isCovered = useStore(useOverlayStack(), ({ overlayIds }) => overlayIds.length > 0);
+  const isCovered = useHasOverlay();
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.baseLayer}>
       {children}

@@ -19,7 +19,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { dismissToast } from '../../state/toast';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { useOverlayStack } from './overlayStack';
+import { useHasOverlay } from './overlayStack';
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
@@ -27,7 +27,7 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const toast = useStore(runtime.toastStore, (state) => state.toast);
-  const hasOverlay = useStore(useOverlayStack(), ({ overlayIds }) => overlayIds.length > 0);
+  const hasOverlay = useHasOverlay();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   // Snackbar is a live region, which iOS does not support.

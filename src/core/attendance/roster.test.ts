@@ -54,7 +54,8 @@ describe('summarizeRoster', () => {
   });
 
   test('markableCount excludes a helper whose day is closed', () => {
-    expect(summarizeRoster(roster, createDay(), new Map([['0', [JUNE]]])).markableCount).toBe(2);
+    const closedRanges = new Map([['0', { helperId: '0', ranges: [JUNE], latestPeriod: JUNE }]]);
+    expect(summarizeRoster(roster, createDay(), closedRanges).markableCount).toBe(2);
   });
 });
 

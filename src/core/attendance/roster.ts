@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { CalendarDay } from '../dates/calendar';
 import { clipToEmployment, isEmployedOn } from '../helpers/employment';
 import { getPayTermsOn } from '../helpers/payTerms';
@@ -7,6 +8,9 @@ import { type AttendanceDay, getDayStatus } from './attendanceDay';
 
 /** A status, with `unmarked` narrowed to the days that need marking. */
 export type DisplayStatus = DayStatus | 'weeklyOff' | 'notEmployed';
+
+/** The statuses of a helper who came to work. */
+export const PRESENT_STATUSES: readonly DayStatus[] = ['present', 'halfDay'];
 
 /** The helpers that a screen lists for one day. */
 export interface Roster {
@@ -37,10 +41,9 @@ export function listPresentHelpers(
   helpers: readonly Helper[],
   attendanceDay: AttendanceDay | undefined,
 ): Helper[] {
-  return helpers.filter((helper) => {
-    const status = getDayStatus(attendanceDay, helper.id);
-    return status === 'present' || status === 'halfDay';
-  });
+  return helpers.filter((helper) =>
+    PRESENT_STATUSES.includes(getDayStatus(attendanceDay, helper.id)),
+  );
 }
 
 /** Takes a precomputed `weekday`, because a grid calls it for every helper on every day. */
@@ -82,7 +85,7 @@ export function summarizeRoster(
   const statusCounts = countStatuses(rows.map((row) => row.status));
   return {
     statusCounts,
-    presentCount: statusCounts.present + statusCounts.halfDay,
+    presentCount: sumBy(PRESENT_STATUSES, (status) => statusCounts[status]),
     employedCount: helpers.length - statusCounts.notEmployed,
     closedCount: rows.filter((row) => row.isClosed).length,
     markableCount: rows.filter((row) => row.status === 'unmarked' && !row.isClosed).length,

@@ -63,7 +63,13 @@ export function CalendarScreen(): ReactElement {
           <FilterChipRow {...locationChips} />
         </View>
       ) : null}
-      <SelectedView helpers={filteredHelpers} month={month} onMonthChange={setMonth} />
+      {/* A new location resets the view's scroll offset and helper selection. */}
+      <SelectedView
+        key={locationChips?.value}
+        helpers={filteredHelpers}
+        month={month}
+        onMonthChange={setMonth}
+      />
     </Screen>
   );
 }

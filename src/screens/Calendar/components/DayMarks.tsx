@@ -10,7 +10,7 @@ interface PresenceDotProps {
 }
 
 const MAX_DOT_COUNT = 4;
-const DOT_SIZE = 7;
+const DOT_SIZE = 6.5;
 
 /** Reserves the same height in every cell, for a row of dots and the "+n" below it. */
 export function DayMarks({ children }: { children?: ReactNode }): ReactElement {

@@ -17,7 +17,7 @@ import { useCurrentDate, useSelectedDate } from '../../../hooks/useAppData';
 import { useBottomClearance } from '../../../hooks/useBottomClearance';
 import { useLocationFilter } from '../../../hooks/useLocationFilter';
 import { useRoster } from '../../../hooks/useRoster';
-import { BackToTodayButton } from './BackToTodayButton';
+import { BackToTodayCard } from './BackToTodayCard';
 import { SummaryCard } from './SummaryCard';
 
 export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactElement {
@@ -38,6 +38,8 @@ export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactEl
         </View>
       ) : null}
       <FlashList
+        // A new location starts at the top, where its summary is.
+        key={locationChips?.value}
         ref={listRef}
         data={loadState.isLoaded ? roster.helpers : []}
         keyExtractor={(helper) => helper.id}
@@ -49,18 +51,16 @@ export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactEl
         ListHeaderComponent={
           <View style={styles.header}>
             {loadState.isLoaded ? <SummaryCard roster={roster} /> : null}
-            {isCurrentDate ? <PayDueCard /> : <BackToTodayButton />}
+            {isCurrentDate ? <PayDueCard /> : <BackToTodayCard />}
+            {isCurrentDate ? <BackupReminderCard /> : null}
           </View>
         }
         ListEmptyComponent={<LoadFallback loadState={loadState} />}
         ListFooterComponent={
-          <View style={styles.footer}>
-            <Text variant="caption" color="muted" align="center">
-              Tap a status to change it. Hold it, or tap the name, for a note, half day, holiday or
-              several days.
-            </Text>
-            <BackupReminderCard />
-          </View>
+          <Text variant="caption" color="muted" align="center" style={styles.hint}>
+            Tap a status to change it. Hold it, or tap the name, for a note, half day, holiday or
+            several days.
+          </Text>
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottomClearance }}
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   row: { marginBottom: SPACING.sm, marginHorizontal: SPACING.lg, padding: 0 },
-  footer: { gap: SPACING.lg, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  hint: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

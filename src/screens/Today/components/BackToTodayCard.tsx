@@ -4,14 +4,14 @@ import { LinkCard } from '../../../components/LinkCard';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { selectCurrentDate } from '../../../state/currentDate';
 
-export function BackToTodayButton(): ReactElement {
+export function BackToTodayCard(): ReactElement {
   const runtime = useRuntime();
   return (
     <LinkCard
       icon="time-outline"
       tone="warning"
       title="Back to today"
-      subtitle="You're marking an earlier day"
+      subtitle="Marking an earlier day"
       onPress={() => selectCurrentDate(runtime)}
     />
   );

@@ -1,0 +1,41 @@
+// Steps and queries for the attendance rows of Today and of the Calendar's day sheet.
+import { screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { formatDate } from '../src/core/dates/formatDate';
+import { longPressButton, pressButton } from './steps';
+
+function getChipName(helperName: string) {
+  return new RegExp(`^${helperName}: `);
+}
+
+function getDayName(date: string) {
+  return new RegExp(`^${formatDate(date, 'full')}`);
+}
+
+/** Returns the word that the helper's status chip shows. */
+export function getChipText(helperName = 'Asha') {
+  const chip = screen.getByRole('button', { name: getChipName(helperName) });
+  return within(chip).getByText(/\w/).props.children;
+}
+
+export function pressStatusChip(helperName = 'Asha') {
+  return pressButton(getChipName(helperName));
+}
+
+export function openAttendanceSheet(helperName = 'Asha') {
+  return longPressButton(getChipName(helperName));
+}
+
+export function getDayCell(date: string) {
+  return screen.getByRole('button', { name: getDayName(date) });
+}
+
+export function pressDayCell(date: string) {
+  return pressButton(getDayName(date));
+}
+
+export function listDotColors(date: string) {
+  const dots = within(getDayCell(date)).queryAllByTestId('presence-dot');
+  return dots.map((dot) => StyleSheet.flatten(dot.props.style).backgroundColor);
+}
