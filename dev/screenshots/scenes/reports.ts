@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
     sample: 'household',
     prepare: async (page) => {
       await openHelperReport(page, /^Asha/);
-      await scrollToText(page, 'Saved records');
+      await scrollToText(page, 'Payable days');
     },
   },
   { name: 'reports-dates', sample: 'household', prepare: (page) => openReports(page, 'Dates') },
@@ -46,7 +46,7 @@ export const scenes: Scene[] = [
     sample: 'extremes',
     prepare: async (page) => {
       await openHelperReport(page, /^Ana María/);
-      await scrollToText(page, /^Ana María/);
+      await scrollToText(page, 'Unpaid days');
     },
   },
   {

@@ -1,17 +1,27 @@
 import { getLoadedValue } from '../appData';
 import type { AttendanceDays } from '../attendance/attendanceDay';
-import { listDates } from '../dates/calendar';
+import { countStatuses, getDisplayStatus, type DisplayStatus } from '../attendance/roster';
+import { listDays } from '../dates/calendar';
 import type { DeviceLocale } from '../locale';
-import { ATTENDANCE_STATUSES, type AttendanceStatus, type DateRange, type Helper } from '../schema';
+import { ATTENDANCE_STATUSES, type DateRange, type Helper } from '../schema';
 import { serializeCsv, type CsvCell } from './serializeCsv';
 
-const STATUS_LABELS: Record<AttendanceStatus, string> = {
+const STATUS_CELLS: Record<DisplayStatus, CsvCell> = {
   present: 'Present',
   absent: 'Absent',
   leave: 'Leave',
   halfDay: 'Half day',
   holiday: 'Holiday',
+  weeklyOff: 'Weekly off',
+  unmarked: 'Unmarked',
+  notEmployed: null,
 };
+
+const COUNTED_STATUSES: readonly DisplayStatus[] = [
+  ...ATTENDANCE_STATUSES,
+  'weeklyOff',
+  'unmarked',
+];
 
 interface AttendanceCsvInput {
   helpers: readonly Helper[];
@@ -25,21 +35,26 @@ export function buildAttendanceCsv(
   { helpers, attendanceDays, range }: AttendanceCsvInput,
   locale: DeviceLocale,
 ): string {
-  const dates = listDates(range);
-  const days = dates.map((date) => getLoadedValue(attendanceDays, date));
-
+  const days = listDays(range);
+  const header = [
+    'Name',
+    'Category',
+    'Location',
+    ...COUNTED_STATUSES.map((status) => STATUS_CELLS[status]),
+    ...days.map((day) => day.date),
+  ];
   const rows = helpers.map((helper): CsvCell[] => {
-    const statuses = days.map((day) => day.entries.get(helper.id)?.status);
-    const statusCounts = ATTENDANCE_STATUSES.map(
-      (countedStatus) => statuses.filter((status) => status === countedStatus).length,
+    const statuses = days.map((day) =>
+      getDisplayStatus(helper, day, getLoadedValue(attendanceDays, day.date)),
     );
-    const dayCells = statuses.map((status) => (status ? STATUS_LABELS[status] : null));
-    return [helper.name, helper.category, helper.location, ...statusCounts, ...dayCells];
+    const statusCounts = countStatuses(statuses);
+    return [
+      helper.name,
+      helper.category,
+      helper.location,
+      ...COUNTED_STATUSES.map((status) => statusCounts[status]),
+      ...statuses.map((status) => STATUS_CELLS[status]),
+    ];
   });
-
-  const countColumns = ATTENDANCE_STATUSES.map((status) => STATUS_LABELS[status]);
-  return serializeCsv(
-    [['Name', 'Category', 'Location', ...countColumns, ...dates], ...rows],
-    locale,
-  );
+  return serializeCsv([header, ...rows], locale);
 }

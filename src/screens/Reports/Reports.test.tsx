@@ -223,7 +223,7 @@ describe('sharing', () => {
 
   test.each([
     ['Salaries CSV', 'Salaries-Asha-1-to-13-Jun-2026.csv'],
-    ['Attendance CSV', 'Attendance-Asha-June-2026.csv'],
+    ['Attendance CSV', 'Attendance-Asha-1-to-13-Jun-2026.csv'],
   ])('%s shares %s', async (optionTitle, fileName) => {
     const { sharing } = await openReports();
 

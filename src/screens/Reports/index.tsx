@@ -19,7 +19,7 @@ export function ReportsScreen({ route }: TabScreenProps<'Reports'>): ReactElemen
       <Screen>
         <TabHeader title="Reports" />
         <ScreenScrollView>
-          <NoHelpersState message="Add a helper and mark their days. Their pay is worked out here, step by step." />
+          <NoHelpersState message="Add a helper and mark their days. Their pay is worked out here." />
         </ScreenScrollView>
       </Screen>
     );

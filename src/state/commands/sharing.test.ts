@@ -3,7 +3,17 @@ import { createTestRuntime } from '../../../test/createTestRuntime';
 import { createPayslipSource } from '../../../test/payslipSources';
 import { shareAttendanceCsv, sharePayslipsPdf } from './sharing';
 
-const helpers = [createHelper(), createHelper({ id: 'ravi', name: 'Ravi', location: 'Flat 2' })];
+const helpers = [
+  createHelper(),
+  createHelper({
+    id: 'ravi',
+    name: 'Ravi',
+    location: 'Flat 2',
+    weeklyOff: 2,
+    archived: true,
+    endDate: '2026-06-02',
+  }),
+];
 const range = { startDate: '2026-06-01', endDate: '2026-06-03' };
 
 test("a PDF carries the employer's name from the settings", async () => {
@@ -31,12 +41,12 @@ test('the attendance CSV has a row per helper and a column per stored day', asyn
   await shareAttendanceCsv(runtime, { helpers, range });
 
   expect(runtime.services.sharing.shareFile).toHaveBeenCalledWith({
-    fileName: 'Attendance-1-3-Jun-2026.csv',
+    fileName: 'Attendance-1-to-3-Jun-2026.csv',
     mimeType: 'text/csv',
     content: [
-      '\ufeff"Name","Category","Location","Present","Absent","Leave","Half day","Holiday",2026-06-01,2026-06-02,2026-06-03',
-      '"Asha","Cook",,2,0,0,0,0,,"Present","Present"',
-      '"Ravi","Cook","Flat 2",0,0,0,1,0,"Half day",,',
+      '\ufeff"Name","Category","Location","Present","Absent","Leave","Half day","Holiday","Weekly off","Unmarked",2026-06-01,2026-06-02,2026-06-03',
+      '"Asha","Cook",,2,0,0,0,0,0,1,"Unmarked","Present","Present"',
+      '"Ravi","Cook","Flat 2",0,0,0,1,0,1,0,"Half day","Weekly off",',
     ].join('\r\n'),
   });
 });

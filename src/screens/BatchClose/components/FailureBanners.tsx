@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../../components/Banner';
 import { groupBy } from '../../../core/collections';
 import { indexHelpers } from '../../../core/helpers/helperLists';
+import { formatCount } from '../../../core/text';
 import { useAppData } from '../../../hooks/useAppData';
 import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import type { CloseOutcome } from '../../../state/commands/closing';
@@ -18,8 +19,8 @@ export function FailureBanners({ failures }: Pick<CloseOutcome, 'failures'>): Re
       <Banner
         key={message}
         tone="danger"
-        title={`Not closed: ${names.join(', ')}`}
-        message={message}
+        title={`${formatCount(sameFailures.length, 'helper')} not closed`}
+        message={`${message}\n\n${names.join(', ')}`}
       />
     );
   });

@@ -72,7 +72,7 @@ export function SelectionCheckbox({
       style={[styles.row, isHelperRow && styles.helperRow]}
     >
       {selectedItems.length > 0 ? (
-        <Icon name={isMixed ? 'checkbox-outline' : 'checkbox'} size="lg" color="primary" />
+        <Icon name={isMixed ? 'remove-circle' : 'checkbox'} size="lg" color="primary" />
       ) : (
         <Icon name="square-outline" size="lg" color="muted" />
       )}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { Divider } from '../../../components/Divider';
 import { TextButton } from '../../../components/TextButton';
-import { SPACING } from '../../../constants/tokens';
+import { TextButtonRow } from '../../../components/TextButtonRow';
 import { formatDate } from '../../../core/dates/formatDate';
 import { getPeriodRange } from '../../../core/dates/ranges';
 import { getRemainingBalance } from '../../../core/ledger/adjustments';
@@ -41,7 +40,7 @@ export function ReportItemActions({ item, onShare }: ReportItemActionsProps): Re
         </Banner>
       ))}
       <Divider />
-      <View style={styles.actions}>
+      <TextButtonRow>
         {salaryRecordId === null ? (
           <TextButton
             label="Review & close"
@@ -56,18 +55,7 @@ export function ReportItemActions({ item, onShare }: ReportItemActionsProps): Re
           />
         )}
         <TextButton label="Share payslip" icon="share-outline" onPress={onShare} />
-      </View>
+      </TextButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // A TextButton's touch target already includes the vertical space.
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    marginVertical: -SPACING.md,
-  },
-});

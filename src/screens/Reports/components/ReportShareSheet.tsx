@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ShareOption } from '../../../components/salary/ShareOption';
 import { ShareSheet } from '../../../components/salary/ShareSheet';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { getMinDate } from '../../../core/dates/ranges';
 import { clipToEmployment } from '../../../core/helpers/employment';
 import { getCoveredRange } from '../../../core/payslip/coverage';
 import type { ReportItem } from '../../../core/reports/calculateReport';
@@ -27,7 +28,9 @@ export function ReportShareSheet({ items, filter, onClose }: ReportShareSheetPro
   const filteredHelpers = useFilteredHelpers(filter.helperId);
 
   function shareAttendance(): Promise<Result> {
-    const range = filter.scope.kind === 'range' ? filter.scope.range : getCoveredRange(items);
+    const { startDate, endDate } =
+      filter.scope.kind === 'range' ? filter.scope.range : getCoveredRange(items);
+    const range = { startDate, endDate: getMinDate(endDate, currentDate) };
     // A helper can have worked in the range without a period that ends in it.
     const helpers = filteredHelpers.filter((helper) =>
       clipToEmployment(helper, range, currentDate),
