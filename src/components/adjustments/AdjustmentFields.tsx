@@ -1,0 +1,132 @@
+import type { ReactElement } from 'react';
+import { type Control, Controller, useWatch } from 'react-hook-form';
+
+import { formatDate, formatDateRange } from '../../core/dates/formatDate';
+import {
+  ADJUSTMENT_KINDS,
+  type AdjustmentKind,
+  type DateRange,
+  type Helper,
+  type IsoDate,
+} from '../../core/schema';
+import { useCurrentDate } from '../../hooks/useAppData';
+import { useHelperPeriods } from '../../hooks/useHelperPeriods';
+import { DateField } from '../fields/DateField';
+import { Field } from '../fields/Field';
+import { FormAmountField } from '../fields/FormAmountField';
+import { SegmentedControl } from '../fields/SegmentedControl';
+import { TextField } from '../fields/TextField';
+import {
+  type AdjustmentFormOutput,
+  type AdjustmentFormValues,
+  hasInstalment,
+} from './adjustmentForm';
+import { INSTALMENT_INTERVALS, KIND_PRESENTATIONS } from './adjustmentPresentation';
+
+interface AdjustmentFieldsProps {
+  helper: Helper;
+  control: Control<AdjustmentFormValues, unknown, AdjustmentFormOutput>;
+}
+
+const KIND_OPTIONS = ADJUSTMENT_KINDS.map((kind) => ({
+  value: kind,
+  label: KIND_PRESENTATIONS[kind].label,
+}));
+
+const KIND_HINTS: Record<AdjustmentKind, string> = {
+  advance: 'Money given early, and taken off later pay.',
+  bonus: 'Added to the pay when you close the period.',
+  deduction: 'Taken off the pay when you close the period.',
+};
+
+const RECOVERY_OPTIONS = [
+  { value: 'full', label: 'All at once' },
+  { value: 'instalment', label: 'In instalments' },
+];
+
+function getBackdatingHint(date: IsoDate, duePeriod: DateRange | undefined): string | undefined {
+  if (!duePeriod || date <= duePeriod.endDate) return undefined;
+  const endDateText = formatDate(duePeriod.endDate, 'dayMonth');
+  return `To count it in the pay for ${formatDateRange(duePeriod)}, choose ${endDateText} or earlier.`;
+}
+
+export function AdjustmentFields({ helper, control }: AdjustmentFieldsProps): ReactElement {
+  const currentDate = useCurrentDate();
+  const [kind, date, recovery] = useWatch({ control, name: ['kind', 'date', 'recovery'] });
+  const duePeriod = useHelperPeriods(helper, 'due').value?.at(-1);
+  // A close offers to recover a later advance, and a final settlement takes every adjustment.
+  const dateHint =
+    kind === 'advance' || helper.archived ? undefined : getBackdatingHint(date, duePeriod);
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field }) => (
+          <Field label="Kind" hint={KIND_HINTS[kind]}>
+            <SegmentedControl
+              accessibilityLabel="Kind"
+              options={KIND_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+      <FormAmountField control={control} name="amount" label="Amount" />
+      {kind === 'advance' ? (
+        <Controller
+          control={control}
+          name="recovery"
+          render={({ field }) => (
+            <Field label="Recover">
+              <SegmentedControl
+                accessibilityLabel="Recover"
+                options={RECOVERY_OPTIONS}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            </Field>
+          )}
+        />
+      ) : null}
+      {hasInstalment({ kind, recovery }) ? (
+        <FormAmountField
+          control={control}
+          name="instalment"
+          label={`Instalment ${INSTALMENT_INTERVALS[helper.payType]}`}
+        />
+      ) : null}
+      <Controller
+        control={control}
+        name="date"
+        render={({ field }) => (
+          <DateField
+            label="Date"
+            hint={dateHint}
+            value={field.value}
+            maxDate={currentDate}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="reason"
+        render={({ field: { ref, value, onChange }, fieldState }) => (
+          <TextField
+            ref={ref}
+            label="Reason"
+            isOptional
+            hint="Shown on the payslip."
+            returnKeyType="done"
+            value={value}
+            onChangeText={onChange}
+            errorMessage={fieldState.error?.message}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/tokens';
+import { sumAllocations } from '../../core/ledger/adjustments';
+import type { Adjustment, Helper } from '../../core/schema';
+import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+import { describeRecovery, describeState, KIND_PRESENTATIONS } from './adjustmentPresentation';
+
+interface AdjustmentProgressProps {
+  adjustment: Adjustment;
+  helper: Helper;
+}
+
+export function AdjustmentProgress({ adjustment, helper }: AdjustmentProgressProps): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const { kind, amount, allocations, state } = adjustment;
+  const settledAmount = sumAllocations(allocations);
+  return (
+    <View style={styles.container}>
+      <ProgressBar
+        progress={settledAmount / amount}
+        tone={state === 'settled' ? 'success' : KIND_PRESENTATIONS[kind].tone}
+        accessibilityLabel={`${formatMoney(settledAmount)} of ${formatMoney(amount)} settled`}
+      />
+      <View style={styles.labels}>
+        <Text variant="captionStrong">{describeState(adjustment, formatMoney)}</Text>
+        {kind === 'advance' && state === 'open' && !helper.archived ? (
+          <Text variant="caption" color="muted">
+            Recover {describeRecovery(adjustment, helper.payType, formatMoney)}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

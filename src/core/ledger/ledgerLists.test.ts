@@ -1,0 +1,40 @@
+import { createAdjustment, createSalaryRecord, HELPER_ID } from '../../../test/builders';
+import { createEmptyLedger } from './ledger';
+import { listAdjustmentsOpenFirst, listRecordsDueFirst } from './ledgerLists';
+
+const EMPTY_LEDGER = createEmptyLedger(HELPER_ID);
+
+test('open adjustments precede newer settled ones', () => {
+  const writeOff = {
+    kind: 'writeOff',
+    salaryRecordId: null,
+    date: '2026-06-30',
+    amount: 1000_00,
+  } as const;
+  const adjustments = [
+    createAdjustment({ id: 'settled', date: '2026-06-20', allocations: [writeOff] }),
+    createAdjustment({ id: 'newer', date: '2026-06-10' }),
+    createAdjustment({ id: 'older', date: '2026-06-01' }),
+  ];
+
+  const sortedAdjustments = listAdjustmentsOpenFirst({ ...EMPTY_LEDGER, adjustments });
+
+  expect(sortedAdjustments.map(({ id }) => id)).toEqual(['newer', 'older', 'settled']);
+});
+
+test('a record with an amount due precedes newer paid ones', () => {
+  const salaryRecords = [
+    createSalaryRecord({
+      id: 'april',
+      periodStart: '2026-04-01',
+      periodEnd: '2026-04-30',
+      net: 100_00,
+    }),
+    createSalaryRecord({ id: 'may', periodStart: '2026-05-01', periodEnd: '2026-05-31' }),
+    createSalaryRecord({ id: 'june' }),
+  ];
+
+  const sortedRecords = listRecordsDueFirst({ ...EMPTY_LEDGER, salaryRecords });
+
+  expect(sortedRecords.map(({ id }) => id)).toEqual(['april', 'june', 'may']);
+});

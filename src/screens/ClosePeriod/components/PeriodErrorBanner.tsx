@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { TextButton } from '../../../components/TextButton';
+import { formatDateRange } from '../../../core/dates/formatDate';
+import { intersectRanges } from '../../../core/dates/ranges';
+import type { ClosingError } from '../../../core/errors';
+import { listOpenParts } from '../../../core/periods/payPeriods';
+import type { DateRange, Helper } from '../../../core/schema';
+import { usePeriodContext } from '../../../hooks/useAppData';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
+
+interface PeriodErrorBannerProps {
+  helper: Helper;
+  period: DateRange;
+  error: ClosingError;
+  onChange: (period: DateRange) => void;
+}
+
+/** Says why `period` cannot be closed, and offers its parts that can. */
+export function PeriodErrorBanner({
+  helper,
+  period,
+  error,
+  onChange,
+}: PeriodErrorBannerProps): ReactElement {
+  const periodContext = usePeriodContext();
+  const { getErrorMessage } = useErrorMessages();
+  const range =
+    error.code === 'periodSpansPayPeriods' ? intersectRanges(period, error.payPeriod) : period;
+  const openParts = range ? listOpenParts(helper, range, periodContext) : [];
+  return (
+    <Banner tone="danger" title="Choose other dates" message={getErrorMessage(error)}>
+      {openParts.length > 0
+        ? openParts.map((part) => (
+            <TextButton
+              key={part.startDate}
+              label={`Use ${formatDateRange(part)}`}
+              onPress={() => onChange(part)}
+            />
+          ))
+        : null}
+    </Banner>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Divider } from '../../../components/Divider';
+import { LabelValueRow } from '../../../components/LabelValueRow';
+import { sumBy } from '../../../core/collections';
+import { formatDateRange } from '../../../core/dates/formatDate';
+import type { CurrencyAmount } from '../../../core/ledger/balances';
+import { getCoveredRange } from '../../../core/payslip/coverage';
+import type { PaySummary } from '../../../core/reports/paySummary';
+import { type MoneyFormatter, useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+
+type Row = ComponentProps<typeof LabelValueRow>;
+
+function buildDueRow({ amount, currency }: CurrencyAmount, formatMoney: MoneyFormatter): Row {
+  const value = formatMoney(Math.abs(amount), currency);
+  return amount > 0
+    ? { label: 'Still due', value, valueColor: 'warning', caption: 'Closed, but not paid yet' }
+    : { label: 'Paid ahead', value, caption: 'Counts when you close' };
+}
+
+function buildRows(summary: PaySummary, formatMoney: MoneyFormatter): Row[] {
+  const { earlierItems, advanceBalance, carriedAdvances, carriedDeductions, carriedBonuses } =
+    summary;
+  const rows = summary.dueAmounts.map((dueAmount) => buildDueRow(dueAmount, formatMoney));
+  if (earlierItems.length > 0) {
+    rows.push({
+      label: 'Not closed yet',
+      value: formatMoney(sumBy(earlierItems, (item) => item.breakdown.net)),
+      valueColor: 'warning',
+      caption: formatDateRange(getCoveredRange(earlierItems)),
+    });
+  }
+  if (advanceBalance > 0) {
+    rows.push({
+      label: 'Advance balance',
+      value: formatMoney(advanceBalance),
+      caption:
+        carriedAdvances < advanceBalance
+          ? `${formatMoney(carriedAdvances)} after closing`
+          : 'Owed to you',
+    });
+  }
+  if (carriedDeductions > 0) {
+    rows.push({
+      label: 'Deductions carried',
+      value: formatMoney(carriedDeductions),
+      caption: 'Owed to you',
+    });
+  }
+  if (carriedBonuses > 0) {
+    rows.push({
+      label: 'Bonus to pay',
+      value: formatMoney(carriedBonuses),
+      caption: 'Not in any closed period',
+    });
+  }
+  return rows;
+}
+
+/** What is owed either way, apart from the current period's estimate. */
+export function BalanceRows({ summary }: { summary: PaySummary }): ReactElement | null {
+  const rows = buildRows(summary, useMoneyFormatter());
+  if (rows.length === 0) return null;
+  return (
+    <>
+      <Divider />
+      {rows.map((row, index) => (
+        <LabelValueRow key={index} {...row} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+// What a user does on Asha's Helper Detail and on the screens that it opens.
+import { screen, within } from '@testing-library/react-native';
+
+import { createHelper } from './builders';
+import type { TestOptions } from './createTestRuntime';
+import { renderApp } from './renderApp';
+import { openTab, pressButton, selectOption, typeInField } from './steps';
+
+export async function openHelperDetail() {
+  await openTab('Helpers');
+  await pressButton(/^Asha,/);
+}
+
+/** `helpers` defaults to the one of `createHelper`. */
+export async function renderHelperDetail(options: TestOptions = {}) {
+  const app = await renderApp({ helpers: [createHelper()], ...options });
+  await openHelperDetail();
+  return app;
+}
+
+export async function renderClosePeriod(options: TestOptions = {}) {
+  const app = await renderHelperDetail(options);
+  await pressButton('Close period');
+  return app;
+}
+
+export async function addAdjustment(kind: 'Advance' | 'Bonus' | 'Deduction', amountText: string) {
+  await pressButton('Add adjustment');
+  await selectOption(kind);
+  await typeInField('Amount', amountText);
+  await pressButton('Save');
+}
+
+/** Closes with the defaults, and ends on the saved record. */
+export async function closeNextPeriod() {
+  await pressButton('Close period');
+  await pressButton('Close & save');
+}
+
+/** Presses Reopen on a saved record and confirms. */
+export async function confirmReopen() {
+  await pressButton('Reopen');
+  await pressButton('Reopen');
+}
+
+/** Returns the large figure of the hero card with `testID`. */
+export function getFigure(testID: 'pay-estimate' | 'net-pay' | 'record-summary') {
+  return within(screen.getByTestId(testID)).getAllByText(/^\D[\d,.]+$/)[0];
+}
