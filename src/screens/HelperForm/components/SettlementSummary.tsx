@@ -4,18 +4,28 @@ import { Banner } from '../../../components/Banner';
 import { LabelValueRow } from '../../../components/LabelValueRow';
 import { LoadFallback } from '../../../components/LoadFallback';
 import type { CurrencyAmount } from '../../../core/ledger/balances';
-import type { Helper } from '../../../core/schema';
+import { calculateSettlement } from '../../../core/reports/settlement';
+import type { Helper, Ledger } from '../../../core/schema';
+import { useSettings } from '../../../hooks/useAppData';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
-import { useSettlement } from '../hooks/useSettlement';
+import { useLedger } from '../../../hooks/useStoredData';
+import { usePaySummary } from '../../HelperDetail/usePaySummary';
 import { SummaryPanel } from './SummaryPanel';
 
 /** Shows what is owed in each direction. `helper` must be memoised. */
 export function SettlementSummary({ helper }: { helper: Helper }): ReactElement {
-  const formatMoney = useMoneyFormatter();
-  const settlement = useSettlement(helper);
-  if (!settlement.value) return <LoadFallback loadState={settlement} />;
+  const ledger = useLedger(helper.id);
+  if (!ledger.value) return <LoadFallback loadState={ledger} />;
+  return <SettlementAmounts helper={helper} ledger={ledger.value} />;
+}
 
-  const { owedToHelper, owedByHelper } = settlement.value;
+function SettlementAmounts({ helper, ledger }: { helper: Helper; ledger: Ledger }): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const settings = useSettings();
+  const summary = usePaySummary(helper, ledger);
+  if (!summary.value) return <LoadFallback loadState={summary} />;
+
+  const { owedToHelper, owedByHelper } = calculateSettlement(summary.value, settings.currency);
   if (owedToHelper.length + owedByHelper.length === 0) {
     return <Banner tone="success" message="Nothing is owed either way." />;
   }

@@ -4,6 +4,7 @@ import {
   createSalaryRecord,
   HELPER_ID,
 } from '../../../test/builders';
+import { summarizePay } from './paySummary';
 import { calculateSettlement } from './settlement';
 
 function calculateInRupees(records, openSalaries = []) {
@@ -14,7 +15,8 @@ function calculateInRupees(records, openSalaries = []) {
     salaryRecords: [],
     ...records,
   };
-  return calculateSettlement(ledger, openSalaries.map(createSalaryRecord), 'INR');
+  const openItems = openSalaries.map((totals) => ({ breakdown: createSalaryRecord(totals) }));
+  return calculateSettlement(summarizePay(ledger, openItems, [], '2026-06-30'), 'INR');
 }
 
 test('a fully paid record leaves nothing owed', () => {
