@@ -1,13 +1,14 @@
-import { listDates } from '../../src/core/dates/calendar';
-import { getNextColor } from '../../src/core/helpers/helperColors';
 import { getPeriodContext } from '../../src/core/appData';
-import { listAllOpenPeriods } from '../../src/core/periods/duePeriods';
+import { getMonthRange, listDates, listMonths } from '../../src/core/dates/calendar';
+import { getNextColor } from '../../src/core/helpers/helperColors';
+import { listOpenPeriods } from '../../src/core/periods/payPeriods';
 import type { Helper, HelperInput, IsoDate } from '../../src/core/schema';
 import type { Services } from '../../src/services/types';
 import { saveAdjustment } from '../../src/state/commands/adjustments';
 import { saveAttendanceDetails, setAttendanceStatus } from '../../src/state/commands/attendance';
 import { markDaysPresent } from '../../src/state/commands/bulkAttendance';
 import { closePeriod } from '../../src/state/commands/closing';
+import { confirmExport } from '../../src/state/commands/exportBackup';
 import { archiveHelper, saveHelper } from '../../src/state/commands/helpers';
 import { getRuntime, type Runtime } from '../../src/state/runtime';
 import { loadApp } from '../../src/state/startup';
@@ -16,6 +17,7 @@ import { SAMPLE_RANGE, type SampleHelper } from './sample';
 
 // Every 17th working day is missed, alternately as leave and as an absence.
 const MISSED_DAY_INTERVAL = 17;
+const LAST_EXPORT_DATE = '2026-06-01';
 
 export function getMorningOf(date: IsoDate): Date {
   return new Date(`${date}T09:00`);
@@ -85,19 +87,23 @@ export async function buildSample(
     const helperId = helper.id;
 
     currentDate = SAMPLE_RANGE.endDate;
-    if (lastWorkingDay)
+    if (lastWorkingDay) {
       helper = unwrapResult(await archiveHelper(runtime, { helperId, lastWorkingDay }));
+    }
     await addAttendance(runtime, helperId, sampleHelper);
     await addAdjustments(runtime, helperId, sampleHelper);
 
     const periodContext = getPeriodContext(runtime.dataStore.getState(), currentDate);
-    const periods = listAllOpenPeriods(helper, periodContext).filter(
-      ({ endDate }) => endDate <= lastClosedDate,
-    );
+    const periods = listMonths(SAMPLE_RANGE)
+      .flatMap((month) => listOpenPeriods(helper, getMonthRange(month), periodContext))
+      .filter(({ endDate }) => endDate <= lastClosedDate);
     for (const period of periods) {
       currentDate = period.endDate;
       const amount = period === periods.at(-1) ? lastPaymentAmount : undefined;
       unwrapResult(await closePeriod(runtime, { helperId, period, payment: { amount } }));
     }
   }
+
+  const exportedAt = getMorningOf(LAST_EXPORT_DATE).toISOString();
+  if (sampleHelpers.length > 0) unwrapResult(await confirmExport(runtime, { exportedAt }));
 }
