@@ -1,6 +1,6 @@
 // What a user does in the app that renderApp has mounted. Each step waits until the app is idle.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { formatDate } from '../src/core/dates/formatDate';
 import { waitUntilIdle } from './renderApp';
@@ -72,7 +72,6 @@ export async function pickDate(label: string, date: string) {
 
 /** Delivers `url` as the system does when a widget is tapped while the app runs. */
 export async function openLink(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  await act(() => listener({ url }));
+  await act(() => DeviceEventEmitter.emit('url', { url }));
   await waitUntilIdle();
 }
