@@ -74,6 +74,11 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'helper-edit', sample: 'extremes', prepare: (page) => openEditForm(page, /^Ana/) },
+  {
+    name: 'helper-edit-archived',
+    sample: 'household',
+    prepare: (page) => openEditForm(page, /^Vikram/),
+  },
   { name: 'helper-edit-raise', sample: 'household', prepare: enterRaise },
   {
     name: 'helper-edit-raise-closed',

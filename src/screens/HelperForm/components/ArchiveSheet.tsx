@@ -58,8 +58,8 @@ export function ArchiveSheet({ helper, onArchived, onClose }: ArchiveSheetProps)
       />
       <SettlementSummary helper={archivedHelper} />
       <Text variant="bodySmall" color="muted">
-        They leave Today and the widgets. Their history stays, and you can still close their final
-        pay or restore them.
+        They will be hidden from Today and the widgets. Their history stays, and you can still close
+        their final pay or restore them.
       </Text>
     </BottomSheet>
   );

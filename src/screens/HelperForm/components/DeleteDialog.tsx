@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { joinLabels } from '../../../components/joinLabels';
 import { Dialog } from '../../../components/overlays/Dialog';
 import type { Helper } from '../../../core/schema';
 import { formatCount } from '../../../core/text';
@@ -18,12 +19,17 @@ interface DeleteDialogProps {
   onClose: () => void;
 }
 
-function describeCounts(counts: HelperRecordCounts): string {
-  const entries = formatCount(counts.entryCount, 'marked day');
-  const adjustments = formatCount(counts.adjustmentCount, 'adjustment');
-  const records = formatCount(counts.salaryRecordCount, 'saved record');
-  const payments = formatCount(counts.paymentCount, 'payment');
-  return `This also deletes ${entries}, ${adjustments}, ${records} and ${payments}. It can't be undone.`;
+function describeDeletion(helper: Helper, counts: HelperRecordCounts): string {
+  const recordList = joinLabels([
+    counts.entryCount > 0 && formatCount(counts.entryCount, 'marked day'),
+    counts.adjustmentCount > 0 && formatCount(counts.adjustmentCount, 'adjustment'),
+    counts.salaryRecordCount > 0 && formatCount(counts.salaryRecordCount, 'saved record'),
+    counts.paymentCount > 0 && formatCount(counts.paymentCount, 'payment'),
+  ]);
+  if (recordList === '') return 'They have no marked days, adjustments or saved records.';
+
+  const warning = `Their history is deleted for good: ${recordList}.`;
+  return helper.archived ? warning : `${warning} To keep it, archive them instead.`;
 }
 
 export function DeleteDialog({
@@ -43,7 +49,7 @@ export function DeleteDialog({
   return (
     <Dialog
       title={`Delete ${helper.name}?`}
-      message={describeCounts(counts)}
+      message={describeDeletion(helper, counts)}
       onClose={onClose}
       actions={
         <ButtonRow>

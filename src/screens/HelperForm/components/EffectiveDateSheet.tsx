@@ -92,7 +92,7 @@ function RefusalBanner({ error }: { error: AppError }): ReactElement {
     <Banner tone="warning" icon="lock-closed" message={getErrorMessage(error)}>
       {error.code === 'payTermsInClosedPeriod' ? (
         <TextButton
-          label="Reopen that period"
+          label="Reopen latest period"
           onPress={() =>
             promptReopen({ helperId: error.helperId, date: error.date, purpose: 'change its pay' })
           }

@@ -9,10 +9,8 @@ import { countHelperRecords, type HelperRecordCounts } from '../../../state/coun
 import { showErrorToast, showToast } from '../../../state/toast';
 import { ArchiveSheet } from './ArchiveSheet';
 import { DeleteDialog } from './DeleteDialog';
-import { RestoreSheet } from './RestoreSheet';
 
-type Confirmation =
-  { kind: 'archive' | 'restore' } | { kind: 'delete'; counts: HelperRecordCounts };
+type Confirmation = { kind: 'archive' } | { kind: 'delete'; counts: HelperRecordCounts };
 
 export function HelperActions({ helper }: { helper: Helper }): ReactElement {
   const runtime = useRuntime();
@@ -29,7 +27,7 @@ export function HelperActions({ helper }: { helper: Helper }): ReactElement {
     else showErrorToast(runtime, counts.error);
   }
 
-  function leaveForm(outcome: 'archived' | 'restored' | 'deleted'): void {
+  function leaveForm(outcome: 'archived' | 'deleted'): void {
     closeConfirmation();
     showToast(runtime, { message: `${helper.name} was ${outcome}.`, tone: 'info' });
     navigation.dispatch(outcome === 'deleted' ? StackActions.popToTop() : StackActions.pop());
@@ -38,14 +36,7 @@ export function HelperActions({ helper }: { helper: Helper }): ReactElement {
   return (
     <>
       <ButtonRow>
-        {helper.archived ? (
-          <Button
-            label="Restore"
-            variant="secondary"
-            icon="arrow-undo-outline"
-            onPress={() => setConfirmation({ kind: 'restore' })}
-          />
-        ) : (
+        {helper.archived ? null : (
           <Button
             label="Archive"
             variant="secondary"
@@ -64,13 +55,6 @@ export function HelperActions({ helper }: { helper: Helper }): ReactElement {
         <ArchiveSheet
           helper={helper}
           onArchived={() => leaveForm('archived')}
-          onClose={closeConfirmation}
-        />
-      ) : null}
-      {confirmation?.kind === 'restore' ? (
-        <RestoreSheet
-          helper={helper}
-          onRestored={() => leaveForm('restored')}
           onClose={closeConfirmation}
         />
       ) : null}

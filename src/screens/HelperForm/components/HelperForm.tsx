@@ -5,6 +5,7 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import type { Helper } from '../../../core/schema';
 import { useHelperForm } from '../hooks/useHelperForm';
 import { useHelperSubmission } from '../hooks/useHelperSubmission';
+import { ArchivedBanner } from './ArchivedBanner';
 import { ControlledTextField } from './ControlledTextField';
 import { DetailsSection } from './DetailsSection';
 import { EffectiveDateSheet } from './EffectiveDateSheet';
@@ -25,6 +26,7 @@ export function HelperForm({ helper }: { helper: Helper | undefined }): ReactEle
 
   return (
     <ScreenScrollView footer={<Button label="Save" onPress={submitForm} />}>
+      {helper?.archived ? <ArchivedBanner helper={helper} /> : null}
       <FormSection>
         <ControlledTextField
           control={control}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { AppError } from '../../../core/errors';
 import type { HelperFormValues } from '../../../core/helpers/helperForm';
@@ -75,13 +76,14 @@ export function useHelperSubmission(
     else await saveInput(input, input.startDate);
   }
 
-  // The form focuses the first invalid field, but one that already has the focus does not scroll.
-  function handleInvalidInput(): void {
-    showToast(runtime, { message: 'Not saved. Check the highlighted fields.', tone: 'error' });
+  function submitForm(): Promise<void> {
+    // The first invalid field scrolls into view when it gains the focus, so none may have it yet.
+    Keyboard.dismiss();
+    return form.handleSubmit(handleValidInput)();
   }
 
   return {
-    submitForm: form.handleSubmit(handleValidInput, handleInvalidInput),
+    submitForm,
     pendingInput,
     clearPendingInput: () => setPendingInput(null),
     saveInput,
