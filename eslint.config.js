@@ -80,7 +80,7 @@ function restrictImports(files, directories, ...otherPatterns) {
 const APP_FILES = ['*.tsx', 'src/**/*.{ts,tsx}'];
 
 module.exports = defineConfig([
-  globalIgnores(['android/', 'ios/', '**/build/', 'coverage/', '**/dist/', '**/.expo/']),
+  globalIgnores(['android/', 'ios/', 'build/', 'coverage/', '**/dist/', '**/.expo/']),
   expoConfig,
   prettierConfig,
   {

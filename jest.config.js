@@ -11,7 +11,7 @@ const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern)
   pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
 );
 
-const modulePathIgnorePatterns = ['<rootDir>/build/', '<rootDir>/bench/build/'];
+const modulePathIgnorePatterns = ['<rootDir>/build/'];
 
 // *.test.ts files import no React Native and run once. *.test.tsx files run on both platforms.
 const nodeProject = {
