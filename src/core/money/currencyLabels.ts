@@ -23,7 +23,6 @@ const LOCAL_LABELS: Partial<Record<string, string[]>> = {
   PKR: RUPEE_LABELS,
   QAR: ['qr', '﷼'],
   SAR: ['sr', '﷼', 'ر.س'],
-  SGD: ['$'],
   USD: ['us$'],
 };
 
@@ -35,7 +34,8 @@ function normalizeLabel(label: string): string {
 export function isCurrencyLabel(label: string, currencyCode: string): boolean {
   const { code, symbol, name } = getCurrency(currencyCode);
   const unitName = name.slice(name.lastIndexOf(' ') + 1);
-  return [code, symbol, unitName, `${unitName}s`, ...(LOCAL_LABELS[code] ?? [])]
+  const bareSign = /[$£]/.exec(symbol)?.[0] ?? symbol;
+  return [code, symbol, bareSign, unitName, `${unitName}s`, ...(LOCAL_LABELS[code] ?? [])]
     .map(normalizeLabel)
     .includes(normalizeLabel(label));
 }

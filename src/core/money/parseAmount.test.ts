@@ -157,3 +157,20 @@ test('refuses "5K" in kyat, where K is both the symbol and a thousand', () => {
   const format = { currency: 'MMK', decimalSeparator: '.' };
   expect(parseAmount('5K', format).error.code).toBe('amountNotNumeric');
 });
+
+test('accepts a bare dollar sign in a currency whose symbol contains one', () => {
+  expect(parseAmount('$500', { currency: 'SGD', decimalSeparator: '.' }).value).toBe(50000);
+});
+
+test('parses the dot in "Rs.50" as part of the abbreviation', () => {
+  expect(parseAmount('Rs.50', INR_WITH_DOT).value).toBe(5000);
+});
+
+test.each([
+  ['KD.500', 'KWD'],
+  ['RM.50', 'MYR'],
+])('refuses %j, whose dot may be a decimal point', (text, currency) => {
+  expect(parseAmount(text, { currency, decimalSeparator: '.' }).error.code).toBe(
+    'amountGroupingInvalid',
+  );
+});

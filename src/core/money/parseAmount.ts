@@ -18,6 +18,8 @@ const CLOSING_MARK = /( ?\/ ?[-=]?|[.,]-{1,2})?( only)?$/i;
 const AMOUNT_PARTS = /^(\D*?[a-z\u0400-\u0dff₨₹/]\.|\D*?) ?([.,]?\d(?:[\d.,' ]*\d)?[.,]?) ?(\D*)$/i;
 /** After a number these mean thousand, lakh and million, although each is also a currency symbol. */
 const MAGNITUDE_SUFFIX = /^[klm]$/i;
+/** Captures the digits of "RM.50", where the dot may end the label or start the decimals. */
+const LABEL_DOT_DIGITS = /^(?!rs\.|re\.)[a-z]+\.(\d+)$/i;
 const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$/;
 const LAKH_GROUPING = /^[1-9]\d?([.,' ])(\d{2}\1)+\d{3}$/;
 
@@ -31,6 +33,11 @@ function extractNumberText(text: string, currency: string): Result<string> {
   const [, prefix = '', numberText = '', suffix = ''] = match;
   if (prefix.includes('-')) return createFailure({ code: 'amountNegative' });
   if (MAGNITUDE_SUFFIX.test(suffix)) return createFailure({ code: 'amountNotNumeric' });
+
+  const dottedDigits = LABEL_DOT_DIGITS.exec(normalizedText)?.[1];
+  if (dottedDigits && dottedDigits.length <= getCurrencyExponent(currency)) {
+    return createFailure({ code: 'amountGroupingInvalid' });
+  }
 
   for (const label of [prefix, suffix]) {
     if (label === '' || isCurrencyLabel(label, currency)) continue;

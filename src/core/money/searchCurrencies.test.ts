@@ -10,6 +10,9 @@ test.each([
   ['name', 'india', 'INR'],
   ['name without its accent', 'bolivar', 'VES'],
   ['country', 'Japan', 'JPY'],
+  ['nationality and name', 'Japanese yen', 'JPY'],
+  ['plural name', 'Indian rupees', 'INR'],
+  ["country's common name", 'Turkey', 'TRY'],
 ])('finds a currency by its %s', (_field, query, expectedCode) => {
   expect(searchCodes(query)[0]).toBe(expectedCode);
 });

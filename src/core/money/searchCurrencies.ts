@@ -2,14 +2,41 @@ import { getSearchKey } from '../text';
 import { listCurrencies, type Currency } from './currencies';
 
 const NO_MATCH = -1;
+const MIN_STEM_LENGTH = 4;
+
+/** Common search words that the ISO 4217 names of these currencies and their countries lack. */
+const SEARCH_ALIASES: Partial<Record<string, string>> = {
+  AED: 'Dubai Abu Dhabi',
+  CNY: 'Chinese RMB',
+  GBP: 'UK British England',
+  KRW: 'South',
+  QAR: 'riyal',
+  TRY: 'Turkey',
+  USD: 'USA',
+};
+
+/** A search word matches the start of a word, or extends one: "japanese", "rupees". */
+function matchesEveryWord({ code, name, countries }: Currency, searchKey: string): boolean {
+  const words = getSearchKey([name, ...countries, SEARCH_ALIASES[code]].join(' ')).split(/\W+/);
+  return searchKey
+    .split(' ')
+    .every((searchWord) =>
+      words.some(
+        (word) =>
+          word.startsWith(searchWord) ||
+          (word.length >= MIN_STEM_LENGTH && searchWord.startsWith(word)),
+      ),
+    );
+}
 
 /** Returns 0 for the closest kind of match, a higher number for a looser one, or NO_MATCH. */
-function getMatchRank({ code, symbol, name, countries }: Currency, searchKey: string): number {
+function getMatchRank(currency: Currency, searchKey: string): number {
+  const { code, symbol, name } = currency;
   return [
     getSearchKey(code) === searchKey || getSearchKey(symbol) === searchKey,
     getSearchKey(code).startsWith(searchKey) || getSearchKey(name).startsWith(searchKey),
     getSearchKey(name).includes(searchKey),
-    countries.some((country) => getSearchKey(country).includes(searchKey)),
+    matchesEveryWord(currency, searchKey),
   ].indexOf(true);
 }
 
