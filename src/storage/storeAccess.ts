@@ -1,12 +1,12 @@
 // Key-value calls that respect the native limits and throw StorageFailure.
 import { splitIntoChunks } from '../core/collections';
+import { exceedsByteCount } from '../core/text';
 import type { KeyValueStore } from './keyValueStore';
 import { MAX_KEYS_PER_CALL } from './repository';
 import { StorageFailure } from './storageFailure';
 
 /** Android can store a row above its 2 MB cursor window, but cannot read it back. */
 const MAX_VALUE_BYTE_COUNT = 1_900_000;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 /** The number of values that a pass over all history holds in memory at once. */
 export const HISTORY_CHUNK_SIZE = 50;
@@ -22,10 +22,7 @@ function throwWriteFailure(cause: unknown): never {
 }
 
 function isOversized(text: string): boolean {
-  return (
-    text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTE_COUNT &&
-    new TextEncoder().encode(text).length > MAX_VALUE_BYTE_COUNT
-  );
+  return exceedsByteCount(text, MAX_VALUE_BYTE_COUNT);
 }
 
 export function listKeys(store: KeyValueStore): Promise<string[]> {

@@ -20,8 +20,13 @@ export type BackupError =
   | { code: 'backupFromOtherApp' }
   | { code: 'backupNewer'; schemaVersion: number }
   | { code: 'backupSectionInvalid'; section: string }
-  | { code: 'backupFieldInvalid'; record: RecordReference; field: string }
-  | { code: 'backupDateInvalid'; record: RecordReference; text: string }
+  | { code: 'backupExportTimeInvalid' }
+  | { code: 'backupRecordInvalid'; record: RecordReference }
+  | { code: 'backupFieldMissing'; record: RecordReference; field: string }
+  | { code: 'backupFieldInvalid'; record: RecordReference; field: string; valueText: string }
+  | { code: 'backupDateInvalid'; record: RecordReference; valueText: string }
+  | { code: 'backupTimestampInvalid'; record: RecordReference; valueText: string }
+  | { code: 'backupPeriodReversed'; record: RecordReference }
   | { code: 'backupDuplicateId'; record: RecordReference }
   | { code: 'backupDuplicateDay'; record: RecordReference }
   | { code: 'backupHelperMissing'; record: RecordReference }

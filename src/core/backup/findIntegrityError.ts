@@ -88,7 +88,7 @@ function findReversedPeriod(dataset: Dataset): BackupError | null {
     ['salaryRecords', 'payments'],
     ({ periodStart, periodEnd }) => periodEnd < periodStart,
   );
-  return record && { code: 'backupFieldInvalid', record, field: 'periodEnd' };
+  return record && { code: 'backupPeriodReversed', record };
 }
 
 function findOverlappingRecords({ helpers, salaryRecords }: Dataset): BackupError | null {

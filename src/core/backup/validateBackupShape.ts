@@ -7,6 +7,7 @@ import type { BackupError } from './backupErrors';
 import { createRecordReference, getExcerpt, getValueAtPath } from './recordReference';
 
 const IDENTIFYING_KEYS = ['schemaVersion', 'helpers', 'attendanceEntries', 'salaryRecords'];
+const DATE_FIELD = /\bdate$|Date|^period/;
 
 /** Another app's file can share one identifying key, and a damaged backup can lack one. */
 function hasIdentifyingKeys(json: unknown): boolean {
@@ -15,16 +16,22 @@ function hasIdentifyingKeys(json: unknown): boolean {
 
 function convertIssue(issue: z.core.$ZodIssue, json: unknown): BackupError {
   const [section, ...recordPath] = issue.path;
+  if (section === 'exportedAt') return { code: 'backupExportTimeInvalid' };
   if (recordPath.length === 0) return { code: 'backupSectionInvalid', section: String(section) };
 
   const index = typeof recordPath[0] === 'number' ? recordPath[0] : null;
   const record = createRecordReference(json, section as keyof Dataset, index);
-  if (issue.code === 'invalid_format' && issue.format === 'date') {
-    const text = getExcerpt(getValueAtPath(json, issue.path)) ?? '';
-    return { code: 'backupDateInvalid', record, text };
+  const field = (index === null ? recordPath : recordPath.slice(1)).join('.');
+  if (field === '') return { code: 'backupRecordInvalid', record };
+
+  const valueText = getExcerpt(JSON.stringify(getValueAtPath(json, issue.path)));
+  if (valueText === null) return { code: 'backupFieldMissing', record, field };
+
+  if (issue.code === 'invalid_format') {
+    if (issue.format === 'datetime') return { code: 'backupTimestampInvalid', record, valueText };
+    if (DATE_FIELD.test(field)) return { code: 'backupDateInvalid', record, valueText };
   }
-  const fieldPath = index === null ? recordPath : recordPath.slice(1);
-  return { code: 'backupFieldInvalid', record, field: fieldPath.join('.') };
+  return { code: 'backupFieldInvalid', record, field, valueText };
 }
 
 /** Checks the version and every field of `json`, and fills in the schema defaults. */

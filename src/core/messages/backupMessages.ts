@@ -3,6 +3,8 @@ import { MAX_BACKUP_MEGABYTES } from '../backup/limits';
 import { formatDate, formatDateRange } from '../dates/formatDate';
 import type { MessageTable } from './messageTable';
 
+const TIME_HINT = 'It must be a real time, written like 2026-06-30T09:00:00Z.';
+
 const RECORD_LABELS: Record<RecordReference['collection'], string> = {
   settings: 'the settings section',
   helpers: 'helper',
@@ -26,18 +28,24 @@ export const BACKUP_MESSAGES: MessageTable<BackupError> = {
   backupNotUtf8: () =>
     "This file isn't UTF-8 text. Choose the backup as it was exported, or save it again as UTF-8.",
   backupNotJson: () =>
-    "This file isn't readable as JSON. Choose the .json file that Wagenest exported.",
+    "This file isn't readable as JSON. Choose the .json file that Wagenest exported, unedited.",
   backupTruncated: () =>
     'This backup is incomplete: the end of the file is missing. Download or copy it again.',
   backupFromOtherApp: () => "This file isn't a Wagenest backup. It may belong to another app.",
   backupNewer: () => 'This backup is from a newer Wagenest. Please update the app, then try again.',
-  backupSectionInvalid: ({ section }) => `In this backup, “${section}” is missing or damaged.`,
-  backupFieldInvalid: ({ record, field }) =>
-    field === ''
-      ? `${describeRecord(record)} is damaged.`
-      : `${describeRecord(record)} has a missing or invalid “${field}”.`,
-  backupDateInvalid: ({ record, text }) =>
-    `${describeRecord(record)} has an impossible date: “${text}”.`,
+  backupSectionInvalid: ({ section }) => `In this backup, "${section}" is missing or damaged.`,
+  backupExportTimeInvalid: () => `In this backup, "exportedAt" is invalid. ${TIME_HINT}`,
+  backupRecordInvalid: ({ record }) => `${describeRecord(record)} is damaged.`,
+  backupFieldMissing: ({ record, field }) => `${describeRecord(record)} has no "${field}".`,
+  backupFieldInvalid: ({ record, field, valueText }) =>
+    `${describeRecord(record)} has an invalid "${field}": ${valueText}.`,
+  backupDateInvalid: ({ record, valueText }) =>
+    `${describeRecord(record)} has the date ${valueText}. ` +
+    'It must be a real date, written like 2026-06-30.',
+  backupTimestampInvalid: ({ record, valueText }) =>
+    `${describeRecord(record)} has the time ${valueText}. ${TIME_HINT}`,
+  backupPeriodReversed: ({ record }) =>
+    `${describeRecord(record)} has a period that ends before it starts.`,
   backupDuplicateId: ({ record }) => `${describeRecord(record)} has the same id as an earlier one.`,
   backupDuplicateDay: ({ record }) =>
     `${describeRecord(record)} is a second entry for the same helper and day.`,

@@ -111,7 +111,10 @@ export function buildSundayPremiumLines(segment: RateSegment): SalaryLine[] {
   return [buildEarningLine('sundayPremium', segment, operands)];
 }
 
-export function buildAdjustmentLine(adjustment: Adjustment, amount: MinorUnits): SalaryLine {
+export function buildAdjustmentLine(
+  adjustment: Pick<Adjustment, 'kind' | 'date' | 'reason'>,
+  amount: MinorUnits,
+): SalaryLine {
   const kind = ADJUSTMENT_LINE_KINDS[adjustment.kind];
   const total = adjustment.kind === 'bonus' ? amount : -amount;
   return {

@@ -1,0 +1,21 @@
+import { sumBy } from '../collections';
+import { buildAdjustmentLine } from '../salary/salaryLines';
+import type { AdjustmentKind, MinorUnits, SalaryRecord } from '../schema';
+
+/** Adds a line per adjustment total to a record whose lines end at `gross`, so they reach `net`. */
+export function fillOmittedLines(record: SalaryRecord): SalaryRecord {
+  const linesTotal = sumBy(record.lines, ({ total }) => total);
+  if (linesTotal === record.net || linesTotal !== record.gross) return record;
+
+  const totals: [AdjustmentKind, MinorUnits][] = [
+    ['bonus', record.bonuses],
+    ['deduction', record.deductions],
+    ['advance', record.advanceRecovered],
+  ];
+  const adjustmentLines = totals
+    .filter(([, amount]) => amount > 0)
+    .map(([kind, amount]) =>
+      buildAdjustmentLine({ kind, date: record.periodEnd, reason: '' }, amount),
+    );
+  return { ...record, lines: [...record.lines, ...adjustmentLines] };
+}
