@@ -15,7 +15,7 @@ export function BackupReminderCard(): ReactElement | null {
   const settings = useSettings();
   const helpers = useAppData((data) => data.helpers);
   const currentDate = useCurrentDate();
-  const { startExport, progressDialog } = useBackupExport();
+  const { startExport, exportDialogs } = useBackupExport();
   const isDue = useMemo(
     () => isBackupReminderDue(settings, helpers, currentDate),
     [settings, helpers, currentDate],
@@ -35,7 +35,7 @@ export function BackupReminderCard(): ReactElement | null {
           onPress={() => dismissBackupReminder(runtime)}
         />
       </Banner>
-      {progressDialog}
+      {exportDialogs}
     </>
   );
 }

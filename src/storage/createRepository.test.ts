@@ -66,12 +66,12 @@ describe('unreadable data', () => {
     expect(store.values.get(`${generation}/helpers`)).toBe('invalid');
   });
 
-  test('recovery counts an invalid day and keeps the others', async () => {
+  test('recovery reports an invalid day and keeps the others', async () => {
     const { store, repository, generation } = await createFilledStore();
     store.values.set(`${generation}/attendance/2026-06-01`, 'invalid');
     expect(unwrapResult(await repository.readRecoverableDataset(createSettings()))).toMatchObject({
       dataset: { attendanceEntries: dataset.attendanceEntries.slice(1) },
-      unreadableCounts: { attendanceDays: 1 },
+      unreadableData: { attendanceDates: ['2026-06-01'] },
     });
   });
 

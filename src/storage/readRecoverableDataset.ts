@@ -4,6 +4,7 @@ import { groupBy } from '../core/collections';
 import {
   helperSchema,
   ledgerSchema,
+  type SalaryRecord,
   salaryRecordSchema,
   type Settings,
   settingsSchema,
@@ -36,7 +37,7 @@ const recoverableHelpersSchema = storedHelpersSchema.extend({
 
 interface ValidItems<T> {
   values: T[];
-  invalidCount: number;
+  invalidIds: string[];
 }
 
 /** Reads one key per call: a row that SQLite cannot read fails every key of its query. */
@@ -57,6 +58,17 @@ function findCompleteGeneration(keys: readonly string[]): string {
   return largestGroup?.[0] ?? '';
 }
 
+/** Stored amounts depend on the currency's exponent, so the newest record's is the best estimate. */
+function inferSettings(
+  defaultSettings: Settings,
+  salaryRecords: readonly SalaryRecord[],
+): Settings {
+  const [newestRecord] = [...salaryRecords].sort(
+    (left, right) => Date.parse(right.closedAt) - Date.parse(left.closedAt),
+  );
+  return { ...defaultSettings, currency: newestRecord?.currency ?? defaultSettings.currency };
+}
+
 export async function readRecoverableDataset(
   store: KeyValueStore,
   defaultSettings: Settings,
@@ -71,13 +83,13 @@ export async function readRecoverableDataset(
     name: CollectionName,
     schema: z.ZodType<T>,
   ): Promise<ValidItems<T>> {
-    const ids = extractItemIds(keys, generation, name);
-    const values: T[] = [];
-    for (const id of ids) {
+    const items: ValidItems<T> = { values: [], invalidIds: [] };
+    for (const id of extractItemIds(keys, generation, name)) {
       const value = await tryReadValue(store, getItemKey(generation, name, id), schema);
-      if (value !== undefined) values.push(value);
+      if (value === undefined) items.invalidIds.push(id);
+      else items.values.push(value);
     }
-    return { values, invalidCount: ids.length - values.length };
+    return items;
   }
 
   const settings = await tryReadValue(store, getRootKey(generation, 'settings'), settingsSchema);
@@ -89,22 +101,27 @@ export async function readRecoverableDataset(
   const records = await readValidItems('salaryRecord', salaryRecordSchema);
 
   const deletedIds = new Set<string>(deletedHelperIds);
+  const keptLedgers = ledgers.values.filter((ledger) => !deletedIds.has(ledger.helperId));
+  const salaryRecords = records.values.filter((record) => !deletedIds.has(record.helperId));
+  const salaryRecordIds = new Set(salaryRecords.map(({ id }) => id));
   return {
     dataset: {
-      settings: settings ?? defaultSettings,
+      settings: settings ?? inferSettings(defaultSettings, salaryRecords),
       helpers: helpers.filter((helper) => helper !== null),
       ...flattenHistory(
         days.values.map((day) => excludeHelpers(day, deletedHelperIds)),
-        ledgers.values.filter((ledger) => !deletedIds.has(ledger.helperId)),
+        keptLedgers,
       ),
-      salaryRecords: records.values.filter((record) => !deletedIds.has(record.helperId)),
+      salaryRecords,
     },
-    unreadableCounts: {
-      settings: settings ? 0 : 1,
-      helpers: helpers.filter((helper) => helper === null).length,
-      attendanceDays: days.invalidCount,
-      ledgers: ledgers.invalidCount,
-      salaryRecords: records.invalidCount,
+    unreadableData: {
+      includesSettings: settings === undefined,
+      helperCount: helpers.filter((helper) => helper === null).length,
+      attendanceDates: days.invalidIds,
+      ledgerHelperIds: ledgers.invalidIds.filter((helperId) => !deletedIds.has(helperId)),
+      salaryRecords: keptLedgers
+        .flatMap((ledger) => ledger.salaryRecords)
+        .filter(({ id }) => !salaryRecordIds.has(id)),
     },
   };
 }

@@ -1,7 +1,14 @@
 import type { PendingActions, RootData } from '../core/appData';
 import type { AttendanceDay } from '../core/attendance/attendanceDay';
 import type { Result } from '../core/result';
-import type { Dataset, IsoDate, Ledger, SalaryRecord, Settings } from '../core/schema';
+import type {
+  Dataset,
+  IsoDate,
+  Ledger,
+  SalaryRecord,
+  SalaryRecordSummary,
+  Settings,
+} from '../core/schema';
 
 /** The most values that one `ChangeSet` may hold. SQLite on Android 11 binds 999 variables. */
 export const MAX_KEYS_PER_CALL = 900;
@@ -24,19 +31,20 @@ export interface ReplaceOptions {
   onProgress?: ProgressListener;
 }
 
-/** How many stored values of each kind failed validation and were left out. */
-export interface UnreadableCounts {
-  settings: number;
-  helpers: number;
-  attendanceDays: number;
-  ledgers: number;
-  salaryRecords: number;
+/** The stored values that are missing or invalid, and were left out. */
+export interface UnreadableData {
+  includesSettings: boolean;
+  /** 1 when the whole list is unreadable, however many helpers it held. */
+  helperCount: number;
+  attendanceDates: IsoDate[];
+  ledgerHelperIds: string[];
+  salaryRecords: SalaryRecordSummary[];
 }
 
 export interface RecoverableDataset {
   /** Every valid record. A record can refer to a helper or saved record that was left out. */
   dataset: Dataset;
-  unreadableCounts: UnreadableCounts;
+  unreadableData: UnreadableData;
 }
 
 export type CleanupStep = () => Promise<Result>;

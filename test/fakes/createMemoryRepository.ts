@@ -64,12 +64,12 @@ export function createMemoryRepository(): Repository {
     readRecoverableDataset: async () =>
       createSuccess({
         dataset: getDataset(),
-        unreadableCounts: {
-          settings: 0,
-          helpers: 0,
-          attendanceDays: 0,
-          ledgers: 0,
-          salaryRecords: 0,
+        unreadableData: {
+          includesSettings: false,
+          helperCount: 0,
+          attendanceDates: [],
+          ledgerHelperIds: [],
+          salaryRecords: [],
         },
       }),
     replaceAll: async (dataset, options) =>

@@ -13,7 +13,7 @@ export function EraseCard({ isDataReadable }: { isDataReadable: boolean }): Reac
           icon="trash-outline"
           tone="danger"
           title="Erase all data"
-          subtitle="Delete every helper and record"
+          subtitle="Start again from nothing"
           onPress={() => setIsDialogOpen(true)}
         />
       </SettingsGroup>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useProgressDialog } from '../../hooks/useProgressDialog';
 import { useRuntime } from '../../hooks/useRuntime';
 import { eraseAllData } from '../../state/commands/eraseAllData';
 import { showToast, type ToastInput } from '../../state/toast';
@@ -22,16 +23,18 @@ const CACHE_FAILURE_TOAST: ToastInput = {
 
 export function EraseDialog({ isDataReadable, onClose }: EraseDialogProps): ReactElement {
   const runtime = useRuntime();
+  const { runWithProgress, progressDialog } = useProgressDialog();
   const [typedText, setTypedText] = useState('');
   const isConfirmed = typedText.trim().toUpperCase() === CONFIRMATION_WORD;
 
   async function handleErase(): Promise<void> {
-    const erased = await eraseAllData(runtime);
+    const erased = await runWithProgress('Erasing your data…', () => eraseAllData(runtime));
     if (!erased.ok) return;
     onClose();
     showToast(runtime, erased.value.areCachedFilesDeleted ? ERASED_TOAST : CACHE_FAILURE_TOAST);
   }
 
+  if (progressDialog) return progressDialog;
   return (
     <Dialog
       title="Erase all data?"

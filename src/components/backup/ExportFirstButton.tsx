@@ -16,11 +16,11 @@ export function ExportFirstButton({
   const readableDataExport = useReadableDataExport();
   if (isDataReadable && !hasHelpers) return null;
 
-  const { startExport, progressDialog } = isDataReadable ? backupExport : readableDataExport;
+  const { startExport, exportDialogs } = isDataReadable ? backupExport : readableDataExport;
   return (
     <>
       <Button label="Export my data first" variant="secondary" onPress={startExport} />
-      {progressDialog}
+      {exportDialogs}
     </>
   );
 }

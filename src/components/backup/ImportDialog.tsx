@@ -20,6 +20,7 @@ export function ImportDialog({
   onClose,
 }: ImportDialogProps): ReactElement {
   const replacesData = currentCounts === null || currentCounts.helpers > 0;
+  const currentColumns = currentCounts ? [{ title: 'Now', counts: currentCounts }] : [];
   return (
     <Dialog
       title={
@@ -43,7 +44,9 @@ export function ImportDialog({
         </>
       }
     >
-      <RecordCountTable backupCounts={countRecords(backup)} currentCounts={currentCounts} />
+      <RecordCountTable
+        columns={[...currentColumns, { title: 'Backup', counts: countRecords(backup) }]}
+      />
     </Dialog>
   );
 }

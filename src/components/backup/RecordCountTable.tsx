@@ -8,71 +8,65 @@ import { createStyleHook } from '../../hooks/createStyleHook';
 import { joinLabels } from '../joinLabels';
 import { Text, type TextProps } from '../Text';
 
-interface RecordCountTableProps {
-  backupCounts: RecordCounts;
-  /** Null when the stored data is unreadable. */
-  currentCounts: RecordCounts | null;
+interface CountColumn {
+  title: string;
+  counts: RecordCounts;
 }
 
 const ROWS: { key: keyof RecordCounts; label: string }[] = [
   { key: 'helpers', label: 'Helpers' },
   { key: 'attendanceEntries', label: 'Marked days' },
   { key: 'adjustments', label: 'Adjustments' },
-  { key: 'salaryRecords', label: 'Salary records' },
+  { key: 'salaryRecords', label: 'Saved records' },
   { key: 'payments', label: 'Payments' },
 ];
 
-export function RecordCountTable({
-  backupCounts,
-  currentCounts,
-}: RecordCountTableProps): ReactElement {
+export function RecordCountTable({ columns }: { columns: CountColumn[] }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.table}>
-      <View aria-hidden style={styles.cells}>
-        {currentCounts ? (
-          <Cell variant="footnoteStrong" color="muted">
-            Now
-          </Cell>
-        ) : null}
-        <Cell variant="footnoteStrong" color="primary">
-          Backup
-        </Cell>
+      <View aria-hidden>
+        <Cells values={columns.map(({ title }) => title)} variant="footnoteStrong" color="muted" />
       </View>
-      {ROWS.map(({ key, label }) => (
-        <View
-          key={key}
-          accessible
-          accessibilityLabel={joinLabels([
-            `${label}: ${backupCounts[key]} in the backup`,
-            currentCounts && `${currentCounts[key]} now`,
-          ])}
-          style={styles.row}
-        >
-          <Text variant="bodySmall">{label}</Text>
-          <View style={styles.cells}>
-            {currentCounts ? (
-              <Cell variant="bodySmall" color="muted">
-                {currentCounts[key]}
-              </Cell>
-            ) : null}
-            <Cell variant="label">{backupCounts[key]}</Cell>
+      {ROWS.map(({ key, label }) => {
+        const countsText = joinLabels(
+          columns.map(({ title, counts }) => `${title} ${counts[key]}`),
+        );
+        return (
+          <View
+            key={key}
+            accessible
+            accessibilityLabel={`${label}: ${countsText}`}
+            style={styles.row}
+          >
+            <Text variant="bodySmall">{label}</Text>
+            <Cells values={columns.map(({ counts }) => counts[key])} variant="label" />
           </View>
-        </View>
-      ))}
+        );
+      })}
     </View>
   );
 }
 
-function Cell(textProps: TextProps): ReactElement {
+function Cells({
+  values,
+  ...textProps
+}: TextProps & { values: (string | number)[] }): ReactElement {
   const styles = useStyles();
   return (
-    <Text
-      align="right"
-      maxFontSizeMultiplier={FIXED_BOX_MAX_FONT_SCALE}
-      style={styles.cell}
-      {...textProps}
-    />
+    <View style={styles.cells}>
+      {values.map((value, index) => (
+        <Text
+          key={index}
+          align="right"
+          maxFontSizeMultiplier={FIXED_BOX_MAX_FONT_SCALE}
+          style={styles.cell}
+          {...textProps}
+        >
+          {value}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -83,7 +77,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.background,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   cells: { flexDirection: 'row', flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
   cell: { minWidth: 52, fontVariant: ['tabular-nums'] },
 }));

@@ -8,7 +8,7 @@ import { confirmExport, exportBackup } from '../../state/commands/exportBackup';
 
 export interface ExportFlow {
   startExport: () => Promise<void>;
-  progressDialog: ReactElement | null;
+  exportDialogs: ReactElement | null;
 }
 
 export function useBackupExport(): ExportFlow {
@@ -27,12 +27,12 @@ export function useBackupExport(): ExportFlow {
 
     const isSaved = await requestConfirmation({
       title: 'Did you save the file?',
-      message: `Keep ${shared.value.fileName} somewhere private that isn't this phone.`,
+      message: 'Keep it somewhere private, away from this phone, such as a computer or your email.',
       confirmLabel: "Yes, it's saved",
       cancelLabel: 'Not yet',
     });
     if (isSaved) await confirmExport(runtime, shared.value);
   }
 
-  return { startExport, progressDialog };
+  return { startExport, exportDialogs: progressDialog };
 }

@@ -33,7 +33,6 @@ export function RoundingSheet({
   return (
     <BottomSheet
       title={`Round ${formatCount(roundedAmounts.length, 'amount')}?`}
-      subtitle={`${currency} has ${getCurrencyExponent(currency) || 'no'} decimals. Changing back won't undo the rounding.`}
       onClose={onClose}
       footer={
         <>
@@ -42,6 +41,10 @@ export function RoundingSheet({
         </>
       }
     >
+      <Text
+        variant="bodySmall"
+        color="muted"
+      >{`${currency} has ${getCurrencyExponent(currency) || 'no'} decimals. Changing back won't undo the rounding.`}</Text>
       {roundedAmounts
         .slice(0, MAX_ROW_COUNT)
         .map(({ helperName, amountKind, amount, newAmount }, index) => (

@@ -10,7 +10,6 @@ import { getTimestamp, type Runtime } from '../runtime';
 import { updateSettings } from './settings';
 
 export interface SharedBackup {
-  fileName: string;
   exportedAt: string;
 }
 
@@ -24,13 +23,12 @@ async function shareDataset(
   const content = serializeBackup(dataset, exportedAt);
   if (!content.ok) return content;
 
-  const fileName = `${baseName}-${refreshCurrentDate(runtime)}.json`;
   const shared = await runtime.services.sharing.shareFile({
-    fileName,
+    fileName: `${baseName}-${refreshCurrentDate(runtime)}.json`,
     mimeType: 'application/json',
     content: content.value,
   });
-  return shared.ok ? createSuccess({ fileName, exportedAt }) : shared;
+  return shared.ok ? createSuccess({ exportedAt }) : shared;
 }
 
 /** Opens the share sheet. It cannot report a cancel, so only `confirmExport` records the export. */

@@ -6,7 +6,7 @@ import { SettingsGroup } from '../../../components/settings/SettingsGroup';
 import { SettingsButtonRow } from '../../../components/settings/SettingsRow';
 
 export function RecoveryActions(): ReactElement {
-  const { startExport, progressDialog } = useReadableDataExport();
+  const { startExport, exportDialogs } = useReadableDataExport();
   const { startImport, importDialogs } = useBackupImport();
   return (
     <>
@@ -20,11 +20,11 @@ export function RecoveryActions(): ReactElement {
         <SettingsButtonRow
           icon="download-outline"
           title="Restore from backup"
-          subtitle="Use a backup, or the readable data that you exported"
+          subtitle="Or from the readable data file"
           onPress={startImport}
         />
       </SettingsGroup>
-      {progressDialog}
+      {exportDialogs}
       {importDialogs}
     </>
   );

@@ -11,7 +11,7 @@ import { useSettings } from '../../../hooks/useAppData';
 
 export function DataSection(): ReactElement {
   const { lastExportAt } = useSettings();
-  const { startExport, progressDialog } = useBackupExport();
+  const { startExport, exportDialogs } = useBackupExport();
   const { startImport, importDialogs } = useBackupImport();
   return (
     <>
@@ -33,7 +33,7 @@ export function DataSection(): ReactElement {
         />
       </SettingsGroup>
       <EraseCard isDataReadable />
-      {progressDialog}
+      {exportDialogs}
       {importDialogs}
     </>
   );

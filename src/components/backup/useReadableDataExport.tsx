@@ -1,17 +1,21 @@
+import { useState } from 'react';
+
 import type { AppError } from '../../core/errors';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { useProgressDialog } from '../../hooks/useProgressDialog';
 import { useRuntime } from '../../hooks/useRuntime';
 import { exportReadableData, readRecoverableData } from '../../state/commands/exportBackup';
-import { describeReadableData } from './describeReadableData';
+import type { RecoverableDataset } from '../../storage/repository';
+import { ReadableDataDialog } from './ReadableDataDialog';
 import type { ExportFlow } from './useBackupExport';
 
 export function useReadableDataExport(): ExportFlow {
   const runtime = useRuntime();
-  const { requestConfirmation, showMessage } = useDialogs();
+  const { showMessage } = useDialogs();
   const { getErrorMessage } = useErrorMessages();
   const { runWithProgress, progressDialog } = useProgressDialog();
+  const [recoverableData, setRecoverableData] = useState<RecoverableDataset | null>(null);
 
   function showExportError(error: AppError): Promise<void> {
     return showMessage({ title: "Couldn't export", message: getErrorMessage(error) });
@@ -20,19 +24,28 @@ export function useReadableDataExport(): ExportFlow {
   async function startExport(): Promise<void> {
     const data = await runWithProgress('Reading your data…', () => readRecoverableData(runtime));
     if (!data.ok) return showExportError(data.error);
+    setRecoverableData(data.value);
+  }
 
-    const isConfirmed = await requestConfirmation({
-      title: 'What could be read',
-      message: describeReadableData(data.value),
-      confirmLabel: 'Export',
-    });
-    if (!isConfirmed) return;
-
+  async function shareData({ dataset }: RecoverableDataset): Promise<void> {
+    setRecoverableData(null);
     const shared = await runWithProgress('Preparing the file…', () =>
-      exportReadableData(runtime, data.value.dataset),
+      exportReadableData(runtime, dataset),
     );
     if (!shared.ok) await showExportError(shared.error);
   }
 
-  return { startExport, progressDialog };
+  const exportDialogs = (
+    <>
+      {recoverableData ? (
+        <ReadableDataDialog
+          recoverableData={recoverableData}
+          onConfirm={() => shareData(recoverableData)}
+          onClose={() => setRecoverableData(null)}
+        />
+      ) : null}
+      {progressDialog}
+    </>
+  );
+  return { startExport, exportDialogs };
 }

@@ -1,0 +1,77 @@
+import type { Page } from 'playwright-core';
+
+import type { Scene } from '../scene';
+import { openTab, pressButton, scrollToText, selectOption, typeInField } from '../steps';
+
+async function openRow(page: Page, name: RegExp): Promise<void> {
+  await openTab(page, 'Settings');
+  await pressButton(page, name);
+}
+
+/** Returns the path of the downloaded file. */
+async function exportBackup(page: Page): Promise<string> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    openRow(page, /^Export backup/),
+  ]);
+  return download.path();
+}
+
+async function importFile(page: Page, filePath: string): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    openRow(page, /^Import backup/),
+  ]);
+  await fileChooser.setFiles(filePath);
+}
+
+export const scenes: Scene[] = [
+  { name: 'settings', sample: 'household', prepare: (page) => openTab(page, 'Settings') },
+  {
+    name: 'settings-data',
+    sample: 'household',
+    prepare: async (page) => {
+      await openTab(page, 'Settings');
+      await scrollToText(page, 'About');
+    },
+  },
+  { name: 'settings-currency', prepare: (page) => openRow(page, /^Currency/) },
+  {
+    name: 'settings-rounding',
+    sample: 'extremes',
+    prepare: async (page) => {
+      await openRow(page, /^Currency/);
+      await typeInField(page, 'Search currencies', 'yen');
+      await selectOption(page, /^JPY/);
+    },
+  },
+  { name: 'settings-employer', prepare: (page) => openRow(page, /^Employer name/) },
+  {
+    name: 'settings-export',
+    sample: 'household',
+    prepare: async (page) => {
+      await exportBackup(page);
+    },
+  },
+  {
+    name: 'settings-import',
+    sample: 'household',
+    prepare: async (page) => {
+      const filePath = await exportBackup(page);
+      await pressButton(page, "Yes, it's saved");
+      await importFile(page, filePath);
+    },
+  },
+  { name: 'settings-import-error', prepare: (page) => importFile(page, 'package.json') },
+  {
+    name: 'settings-erase',
+    sample: 'household',
+    prepare: (page) => openRow(page, /^Erase all data/),
+  },
+  {
+    name: 'backup-reminder',
+    sample: 'household',
+    date: '2026-08-03',
+    prepare: (page) => scrollToText(page, 'Time for a backup'),
+  },
+];

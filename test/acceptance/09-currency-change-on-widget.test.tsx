@@ -1,0 +1,16 @@
+import { createHelper } from '../builders';
+import { createHomeScreen, placeWidgets } from '../homeScreen/placeWidgets';
+import { mountApp } from '../renderApp';
+import { openTab, pressButton, selectOption, typeInField } from '../steps';
+
+test.each(['small', 'medium'] as const)('the %s widget draws the euro symbol', async (size) => {
+  const homeScreen = createHomeScreen();
+  await mountApp(await placeWidgets(homeScreen, { helpers: [createHelper()] }));
+
+  await openTab('Settings');
+  await pressButton(/^Currency/);
+  await typeInField('Search currencies', 'EUR');
+  await selectOption('EUR, Euro');
+
+  expect(homeScreen.readWidget(size).texts).toContain('€');
+});
