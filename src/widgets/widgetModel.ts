@@ -1,11 +1,9 @@
 // What the widgets of both platforms draw. The iOS timeline stores it, so no value may be null.
+import { PRESENT_STATUSES } from '../core/attendance/roster';
 import { formatDate } from '../core/dates/formatDate';
-import type { DayStatus, IsoDate, WidgetSnapshot } from '../core/schema';
+import type { IsoDate, WidgetSnapshot } from '../core/schema';
 
 const MAX_VISIBLE_HELPER_COUNT = 4;
-
-/** The statuses that count as present, as on Today. */
-export const PRESENT_STATUSES: readonly DayStatus[] = ['present', 'halfDay'];
 
 export type WidgetHelper = WidgetSnapshot['helpers'][number];
 

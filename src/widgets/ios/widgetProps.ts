@@ -3,9 +3,10 @@ import type { ImageProps } from '@expo/ui/swift-ui';
 import { PALETTES } from '../../constants/colors';
 import { STATUS_PRESENTATIONS } from '../../constants/dayStatuses';
 import { ICON_SIZE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/tokens';
+import { PRESENT_STATUSES } from '../../core/attendance/roster';
 import type { DayStatus, PendingAction } from '../../core/schema';
 import { TODAY_URL } from '../../navigation/routes';
-import { PRESENT_STATUSES, type WidgetModel } from '../widgetModel';
+import type { WidgetModel } from '../widgetModel';
 
 /** The SF Symbols closest to the app's icons, whose font the widget extension does not contain. */
 const STATUS_SYMBOLS: Record<DayStatus, NonNullable<ImageProps['systemName']>> = {
