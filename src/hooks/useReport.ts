@@ -38,11 +38,15 @@ export function useReportPeriods(
     () => listCandidatePeriods(helpers, scope, context),
     [helpers, scope, context],
   );
-  const dates = useMemo(() => listSelectionDates(candidates), [candidates]);
+  const { closedRanges } = context;
+  const dates = useMemo(
+    () => listSelectionDates(candidates, closedRanges),
+    [candidates, closedRanges],
+  );
   const { value: attendanceDays, ...loadState } = useAttendanceOnDates(dates);
   const value = useMemo(
-    () => attendanceDays && selectReportPeriods(candidates, scope, attendanceDays),
-    [candidates, scope, attendanceDays],
+    () => attendanceDays && selectReportPeriods(candidates, scope, closedRanges, attendanceDays),
+    [candidates, scope, closedRanges, attendanceDays],
   );
   return { ...loadState, value };
 }

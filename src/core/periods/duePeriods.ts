@@ -1,29 +1,16 @@
-import { type AttendanceDays, listHelperEntries } from '../attendance/attendanceDay';
-import {
-  countDays,
-  DAYS_PER_WEEK,
-  getLocalDate,
-  getMonth,
-  getMonthRange,
-  shiftDate,
-} from '../dates/calendar';
-import { getMinDate, intersectRanges } from '../dates/ranges';
+import { countDays, DAYS_PER_WEEK, getMonth, getMonthRange, shiftDate } from '../dates/calendar';
+import { intersectRanges } from '../dates/ranges';
 import { getEmploymentRange } from '../helpers/employment';
-import { getPayTermsOn } from '../helpers/payTerms';
 import type { DateRange, Helper, IsoDate } from '../schema';
 import {
-  getDateAfterLastClose,
   getPayPeriod,
+  isDailyPeriod,
   listOpenParts,
   listOpenPeriods,
   type PeriodContext,
 } from './payPeriods';
 
 const DAYS_PER_FORTNIGHT = 14;
-
-function isDailyPeriod(helper: Helper, period: DateRange): boolean {
-  return getPayTermsOn(helper, period.endDate).payType === 'daily';
-}
 
 /** Lists every open period of the whole employment, oldest first. */
 export function listAllOpenPeriods(helper: Helper, context: PeriodContext): DateRange[] {
@@ -33,16 +20,16 @@ export function listAllOpenPeriods(helper: Helper, context: PeriodContext): Date
 }
 
 /**
- * Lists what a payday today covers: under daily pay every day since the last close, otherwise
- * each open week or month that is complete at the end of today.
+ * Lists what a payday today covers: every open day of daily pay, and each open week or month that
+ * is complete at the end of today.
  */
 export function listPeriodsSinceLastClose(helper: Helper, context: PeriodContext): DateRange[] {
-  const dateAfterLastClose = getDateAfterLastClose(helper, context.closedRanges);
-  return listAllOpenPeriods(helper, context).filter((period) => {
-    if (isDailyPeriod(helper, period)) return period.startDate >= dateAfterLastClose;
-    const { endDate } = getPayPeriod(helper, period.endDate, context.weekStart);
-    return endDate <= context.currentDate || period.endDate === helper.endDate;
-  });
+  return listAllOpenPeriods(helper, context).filter(
+    (period) =>
+      isDailyPeriod(helper, period) ||
+      period.endDate === helper.endDate ||
+      getPayPeriod(helper, period.endDate, context.weekStart).endDate <= context.currentDate,
+  );
 }
 
 /** Lists the periods that have ended and are still open. */
@@ -76,38 +63,4 @@ function inferPaydayInterval(latestPeriod: DateRange): number | null {
     endDate === getMonthRange(getMonth(endDate)).endDate && dayCount % DAYS_PER_WEEK !== 0;
   if (dayCount > DAYS_PER_FORTNIGHT || isRestOfMonth) return null;
   return dayCount > DAYS_PER_WEEK ? DAYS_PER_FORTNIGHT : DAYS_PER_WEEK;
-}
-
-function getCreationDate(helper: Helper): IsoDate {
-  return getLocalDate(new Date(helper.createdAt));
-}
-
-/** Lists the parts of `periods` whose attendance `excludeUntrackedDays` reads. */
-export function listRangesBeforeCreation(
-  helper: Helper,
-  periods: readonly DateRange[],
-): DateRange[] {
-  const creationDate = getCreationDate(helper);
-  return periods
-    .filter((period) => period.startDate < creationDate)
-    .map((period) => ({ ...period, endDate: getMinDate(period.endDate, creationDate) }));
-}
-
-/**
- * A start date can lie years before the helper was added to the app. Those periods were paid
- * elsewhere, so they count only when they have attendance, and a daily one only from its first entry.
- */
-export function excludeUntrackedDays(
-  helper: Helper,
-  periods: readonly DateRange[],
-  attendanceDays: AttendanceDays,
-): DateRange[] {
-  const creationDate = getCreationDate(helper);
-  return periods.flatMap((period) => {
-    if (period.startDate >= creationDate) return period;
-    const [firstEntry] = listHelperEntries(attendanceDays, helper.id, period);
-    const firstTrackedDate = getMinDate(firstEntry?.date ?? creationDate, creationDate);
-    if (firstTrackedDate > period.endDate) return [];
-    return isDailyPeriod(helper, period) ? { ...period, startDate: firstTrackedDate } : period;
-  });
 }

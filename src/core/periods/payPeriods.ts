@@ -46,6 +46,10 @@ export function getPayPeriod(
   return clipToPayType(helper, getMonthRange(getMonth(date)), date);
 }
 
+export function isDailyPeriod(helper: Helper, period: DateRange): boolean {
+  return getPayTermsOn(helper, period.endDate).payType === 'daily';
+}
+
 /** Lists the pay periods that share a day with `range`. Daily pay uses `range` itself. */
 function listPayPeriods(helper: Helper, range: DateRange, weekStart: WeekStart): DateRange[] {
   let period = getPayPeriod(helper, range.startDate, weekStart, range);

@@ -10,8 +10,9 @@ import { extractPayTerms } from '../helpers/payTerms';
 import { createEmptyLedger } from '../ledger/ledger';
 import type { DateRange, WeekStart } from '../schema';
 import { updateClosedRanges } from './closedRanges';
-import { excludeUntrackedDays, listDuePeriods, listPeriodsSinceLastClose } from './duePeriods';
+import { listDuePeriods, listPeriodsSinceLastClose } from './duePeriods';
 import { getDefaultEffectiveDate, listOpenPeriods } from './payPeriods';
+import { excludeUntrackedDays } from './untrackedDays';
 
 const dailyHelper = createHelper();
 const weeklyHelper = createHelper({ payType: 'weekly' });
@@ -158,15 +159,25 @@ describe('excludeUntrackedDays, for a helper who was added on 1 June', () => {
   ]);
 
   test('an earlier month without attendance is dropped', () => {
-    expect(excludeUntrackedDays(monthlyHelper, [MAY, JUNE], new Map())).toEqual([JUNE]);
+    expect(excludeUntrackedDays(monthlyHelper, [MAY, JUNE], new Map(), new Map())).toEqual([JUNE]);
   });
 
   test('an earlier month with attendance is kept whole', () => {
-    expect(excludeUntrackedDays(monthlyHelper, [MAY], markedDays)).toEqual([MAY]);
+    expect(excludeUntrackedDays(monthlyHelper, [MAY], new Map(), markedDays)).toEqual([MAY]);
+  });
+
+  test('daily pay before the last close is kept when it has attendance', () => {
+    const { closedRanges } = createContext('07-02', ['06-01..06-30']);
+    expect(excludeUntrackedDays(dailyHelper, [MAY], closedRanges, markedDays)).toEqual([MAY]);
+  });
+
+  test('daily pay before the last close is dropped when it has none', () => {
+    const { closedRanges } = createContext('08-02', ['07-01..07-31']);
+    expect(excludeUntrackedDays(dailyHelper, [JUNE], closedRanges, markedDays)).toEqual([]);
   });
 
   test('an earlier daily period starts at its first entry', () => {
-    expect(formatPeriods(excludeUntrackedDays(dailyHelper, [MAY], markedDays))).toEqual([
+    expect(formatPeriods(excludeUntrackedDays(dailyHelper, [MAY], new Map(), markedDays))).toEqual([
       '05-20..05-31',
     ]);
   });

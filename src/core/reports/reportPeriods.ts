@@ -1,14 +1,14 @@
 import type { AttendanceDays } from '../attendance/attendanceDay';
+import { listDates } from '../dates/calendar';
+import type { ClosedRanges } from '../periods/closedRanges';
 import {
-  excludeUntrackedDays,
   listAllOpenPeriods,
   listDuePeriods,
   listPeriodsSinceLastClose,
-  listRangesBeforeCreation,
 } from '../periods/duePeriods';
 import { listOpenPeriods, type PeriodContext } from '../periods/payPeriods';
+import { excludeUntrackedDays, listRangesToInspect } from '../periods/untrackedDays';
 import type { DateRange, Helper, IsoDate } from '../schema';
-import { listRequiredDates } from './calculatePeriodSalary';
 
 /**
  * Which periods a report shows.
@@ -49,21 +49,26 @@ export function listCandidatePeriods(
 }
 
 /** Lists the dates that must be loaded for `selectReportPeriods`. Usually there are none. */
-export function listSelectionDates(candidates: readonly HelperPeriods[]): IsoDate[] {
-  return listRequiredDates(
-    candidates.flatMap(({ helper, periods }) => listRangesBeforeCreation(helper, periods)),
+export function listSelectionDates(
+  candidates: readonly HelperPeriods[],
+  closedRanges: ClosedRanges,
+): IsoDate[] {
+  const ranges = candidates.flatMap(({ helper, periods }) =>
+    listRangesToInspect(helper, periods, closedRanges),
   );
+  return [...new Set(ranges.flatMap(listDates))];
 }
 
 /** Step 2. A range that the user chose is shown whole; the other scopes drop untracked days. */
 export function selectReportPeriods(
   candidates: HelperPeriods[],
   scope: ReportScope,
+  closedRanges: ClosedRanges,
   attendanceDays: AttendanceDays,
 ): HelperPeriods[] {
   if (scope.kind === 'range') return candidates;
   return candidates.map(({ helper, periods }) => ({
     helper,
-    periods: excludeUntrackedDays(helper, periods, attendanceDays),
+    periods: excludeUntrackedDays(helper, periods, closedRanges, attendanceDays),
   }));
 }

@@ -1,0 +1,52 @@
+// Two kinds of open period are owed only if they have attendance: those from before the helper was
+// added to the app, which were paid elsewhere, and days of daily pay between two closed periods.
+import { type AttendanceDays, listHelperEntries } from '../attendance/attendanceDay';
+import { getLocalDate } from '../dates/calendar';
+import { getMinDate } from '../dates/ranges';
+import type { DateRange, Helper, IsoDate } from '../schema';
+import type { ClosedRanges } from './closedRanges';
+import { getDateAfterLastClose, isDailyPeriod } from './payPeriods';
+
+function getCreationDate(helper: Helper): IsoDate {
+  return getLocalDate(new Date(helper.createdAt));
+}
+
+function isDailyGap(helper: Helper, period: DateRange, closedRanges: ClosedRanges): boolean {
+  return (
+    isDailyPeriod(helper, period) && period.endDate < getDateAfterLastClose(helper, closedRanges)
+  );
+}
+
+/** Lists the parts of `periods` whose attendance `excludeUntrackedDays` needs. */
+export function listRangesToInspect(
+  helper: Helper,
+  periods: readonly DateRange[],
+  closedRanges: ClosedRanges,
+): DateRange[] {
+  const creationDate = getCreationDate(helper);
+  return periods.flatMap((period) => {
+    if (isDailyGap(helper, period, closedRanges)) return period;
+    if (period.startDate >= creationDate) return [];
+    return { ...period, endDate: getMinDate(period.endDate, creationDate) };
+  });
+}
+
+/** Drops those periods. A daily period from before the helper was added starts at its first entry. */
+export function excludeUntrackedDays(
+  helper: Helper,
+  periods: readonly DateRange[],
+  closedRanges: ClosedRanges,
+  attendanceDays: AttendanceDays,
+): DateRange[] {
+  const creationDate = getCreationDate(helper);
+  const findFirstMarkedDate = (period: DateRange): IsoDate | undefined =>
+    listHelperEntries(attendanceDays, helper.id, period)[0]?.date;
+
+  return periods.flatMap((period) => {
+    if (isDailyGap(helper, period, closedRanges)) return findFirstMarkedDate(period) ? period : [];
+    if (period.startDate >= creationDate) return period;
+    const firstTrackedDate = getMinDate(findFirstMarkedDate(period) ?? creationDate, creationDate);
+    if (firstTrackedDate > period.endDate) return [];
+    return isDailyPeriod(helper, period) ? { ...period, startDate: firstTrackedDate } : period;
+  });
+}
