@@ -12,22 +12,14 @@ interface StatTileProps {
   value: string | number;
   icon?: IconName;
   tone?: Tone;
-  /** A wide tile takes half a row. The others share a row equally. */
-  isWide?: boolean;
 }
 
 const MIN_TILE_WIDTH = 56;
 
-export function StatTile({
-  label,
-  value,
-  icon,
-  tone = 'primary',
-  isWide,
-}: StatTileProps): ReactElement {
+export function StatTile({ label, value, icon, tone = 'primary' }: StatTileProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const flexBasis = isWide ? '40%' : MIN_TILE_WIDTH * fontScale;
+  const flexBasis = MIN_TILE_WIDTH * fontScale;
   return (
     <View
       accessible

@@ -16,6 +16,7 @@ import { DateRangeField } from './fields/DateRangeField';
 import { SelectField } from './fields/SelectField';
 import { BottomSheet } from './overlays/BottomSheet';
 import { OverlayHost } from './overlays/OverlayHost';
+import { RepeatedTapGuard } from './overlays/RepeatedTapGuard';
 import { Text } from './Text';
 import { ThemeProvider } from './theme/ThemeProvider';
 
@@ -186,6 +187,31 @@ test('a second confirmation request cancels the unanswered first one', async () 
   await pressButton('Yes');
 
   expect(answers).toEqual([false, true]);
+});
+
+describe('RepeatedTapGuard', () => {
+  function queryTouchBlocker() {
+    return screen.queryByTestId('touch-blocker', { includeHiddenElements: true });
+  }
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    await render(<RepeatedTapGuard />);
+  });
+
+  test('keeps blocking while taps arrive 200 ms apart', async () => {
+    await act(() => jest.advanceTimersByTime(200));
+    await fireEvent.press(queryTouchBlocker()!);
+    await act(() => jest.advanceTimersByTime(200));
+
+    expect(queryTouchBlocker()).toBeOnTheScreen();
+  });
+
+  test('stops blocking after 300 ms without a tap', async () => {
+    await act(() => jest.advanceTimersByTime(300));
+
+    expect(queryTouchBlocker()).not.toBeOnTheScreen();
+  });
 });
 
 describe('the toast', () => {

@@ -20,7 +20,6 @@ export const OPACITY = { pressed: 0.7, disabled: 0.5 } as const;
 /** Values for the `boxShadow` style. */
 export const SHADOW = {
   card: '0 2px 8px rgba(0, 0, 0, 0.06)',
-  overlay: '0 6px 20px rgba(0, 0, 0, 0.25)',
 } as const;
 
 export const DURATION_MS = { short: 200, medium: 250, long: 800 } as const;

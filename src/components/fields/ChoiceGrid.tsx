@@ -29,7 +29,7 @@ interface ChoiceGridProps<Value extends OptionValue> {
 }
 
 // Just under an equal share, so that rounding cannot wrap the last cell of a row.
-const MIN_CELL_WIDTHS = { 1: '100%', 2: '49.9%', 3: '33.3%', 4: '24.9%' } as const;
+const MIN_CELL_WIDTHS = { 3: '33.3%', 4: '24.9%' } as const;
 
 export function ChoiceGrid<Value extends OptionValue>({
   accessibilityLabel,

@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { type OverlayEntry, pushOverlay, useOverlayStack } from './overlayStack';
+import { RepeatedTapGuard } from './RepeatedTapGuard';
 
 interface OverlayProps {
   onDismissalRequest: OverlayEntry['requestDismissal'];
@@ -29,6 +30,7 @@ export function Overlay({ onDismissalRequest, children }: OverlayProps): ReactEl
     <Portal>
       <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
         {children}
+        <RepeatedTapGuard />
       </View>
     </Portal>
   );

@@ -20,7 +20,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       <RequestChoiceContext value={requestChoice}>
         <Portal.Host>
           <BaseLayer>{children}</BaseLayer>
-          {pendingChoice ? <ChoiceDialog {...pendingChoice} /> : null}
+          {pendingChoice ? (
+            <ChoiceDialog key={pendingChoice.request.title} {...pendingChoice} />
+          ) : null}
         </Portal.Host>
         <ToastHost />
       </RequestChoiceContext>

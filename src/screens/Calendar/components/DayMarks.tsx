@@ -10,7 +10,7 @@ interface PresenceDotProps {
 }
 
 const MAX_DOT_COUNT = 4;
-const DOT_SIZE = 6.5;
+const DOT_SIZE = 6;
 
 /** Reserves the same height in every cell, for a row of dots and the "+n" below it. */
 export function DayMarks({ children }: { children?: ReactNode }): ReactElement {
@@ -50,7 +50,7 @@ export function PresenceDot({ color, isHalfDay }: PresenceDotProps): ReactElemen
 
 const styles = StyleSheet.create({
   marks: { height: 30, alignItems: 'center', gap: SPACING.xxs, paddingTop: SPACING.xs },
-  dots: { flexDirection: 'row', gap: 1 },
+  dots: { flexDirection: 'row', gap: SPACING.xxs },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,

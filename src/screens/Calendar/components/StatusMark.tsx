@@ -7,7 +7,7 @@ import type { DisplayStatus } from '../../../core/attendance/roster';
 import { createStyleHook } from '../../../hooks/createStyleHook';
 
 export const MARK_HEIGHT = 18;
-const MARK_WIDTH = 6.5;
+const MARK_WIDTH = 6;
 const BAR = { width: MARK_WIDTH, height: MARK_HEIGHT, borderRadius: 2 };
 const SQUARE = { width: MARK_WIDTH, height: MARK_WIDTH };
 
