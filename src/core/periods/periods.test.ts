@@ -177,7 +177,8 @@ describe('excludeUntrackedDays, for a helper who was added on 1 June', () => {
   });
 
   test('an earlier daily period starts at its first entry', () => {
-    expect(formatPeriods(excludeUntrackedDays(dailyHelper, [MAY], new Map(), markedDays))).toEqual([
+    const helper = createHelper({ startDate: '2020-01-01' });
+    expect(formatPeriods(excludeUntrackedDays(helper, [MAY], new Map(), markedDays))).toEqual([
       '05-20..05-31',
     ]);
   });
