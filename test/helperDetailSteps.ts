@@ -3,13 +3,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createHelper } from './builders';
 import type { TestOptions } from './createTestRuntime';
+import { openHelperDetail } from './helperSteps';
 import { renderApp } from './renderApp';
-import { openTab, pressButton, selectOption, typeInField } from './steps';
-
-export async function openHelperDetail() {
-  await openTab('Helpers');
-  await pressButton(/^Asha,/);
-}
+import { pressButton, selectOption, typeInField } from './steps';
 
 /** `helpers` defaults to the one of `createHelper`. */
 export async function renderHelperDetail(options: TestOptions = {}) {

@@ -79,9 +79,8 @@ function requestKeepPayments(
     title: `Did you pay the ${paidText}?`,
     message: `It is recorded as paid for ${periodText}. If you keep it, it counts when you close again.`,
     choices: [
-      { value: false, label: 'No, remove the payment', variant: 'destructive' },
-      // Takes the position of "Reopen", so that a double tap on that button loses no payment.
       { value: true, label: 'Yes, keep the payment', variant: 'primary' },
+      { value: false, label: 'No, remove the payment', variant: 'destructive' },
     ],
   });
 }

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEntries } from '../builders';
-import {
-  addAdjustment,
-  closeNextPeriod,
-  openHelperDetail,
-  renderHelperDetail,
-} from '../helperDetailSteps';
+import { addAdjustment, closeNextPeriod, renderHelperDetail } from '../helperDetailSteps';
+import { openHelperDetail } from '../helperSteps';
 import { restartApp } from '../renderApp';
 import { pressButton } from '../steps';
 

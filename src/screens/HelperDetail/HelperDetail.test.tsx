@@ -8,12 +8,8 @@ import {
   HELPER_ID,
 } from '../../../test/builders';
 import { readStoredDataset } from '../../../test/createTestRuntime';
-import {
-  closeNextPeriod,
-  getFigure,
-  openHelperDetail,
-  renderHelperDetail,
-} from '../../../test/helperDetailSteps';
+import { closeNextPeriod, getFigure, renderHelperDetail } from '../../../test/helperDetailSteps';
+import { openHelperDetail } from '../../../test/helperSteps';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, selectOption } from '../../../test/steps';
 import { getMonthRange, listMonths } from '../../core/dates/calendar';
@@ -126,6 +122,15 @@ test('an amount due keeps the currency of its record', async () => {
   });
 
   expect(screen.getByLabelText(/^Still due: €40.00/)).toBeOnTheScreen();
+});
+
+test('long notes are shown in full after "Show more"', async () => {
+  const notes = 'Has a key to the kitchen door.'.repeat(10);
+  await renderHelperDetail({ helpers: [createHelper({ notes })] });
+
+  await pressButton('Show more');
+
+  expect(screen.getByText(notes).props.numberOfLines).toBeUndefined();
 });
 
 test('a failed read can be retried', async () => {

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { Adjustment } from '../../../src/core/schema';
 import { createAdjustment, createEntries, createHelper } from '../../builders';
 import { addAdjustment, getFigure } from '../../helperDetailSteps';
+import { openHelperDetail } from '../../helperSteps';
 import { renderApp } from '../../renderApp';
-import { openTab, pressButton, toggleSwitch } from '../../steps';
+import { pressButton } from '../../steps';
 
 /** Asha left on 15 June, having earned 4,500.00. */
 async function openFinalSettlement(adjustments: Adjustment[] = []) {
@@ -15,9 +16,7 @@ async function openFinalSettlement(adjustments: Adjustment[] = []) {
     attendanceEntries: createEntries('present', '2026-06-01', '2026-06-15'),
     adjustments,
   });
-  await openTab('Helpers');
-  await toggleSwitch(/archived/);
-  await pressButton(/^Asha,/);
+  await openHelperDetail();
   await pressButton('Final settlement');
 }
 

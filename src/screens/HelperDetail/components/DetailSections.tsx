@@ -8,7 +8,7 @@ import { getMonth } from '../../../core/dates/calendar';
 import { getEmploymentRange } from '../../../core/helpers/employment';
 import type { IsoMonth } from '../../../core/schema';
 import { useCurrentDate } from '../../../hooks/useAppData';
-import { usePaySummary } from '../usePaySummary';
+import { usePaySummary } from '../../../hooks/usePaySummary';
 import { AdjustmentsSection } from './AdjustmentsSection';
 import { AttendanceSection } from './AttendanceSection';
 import { DetailFooter } from './DetailFooter';

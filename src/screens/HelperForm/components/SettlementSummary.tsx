@@ -9,7 +9,7 @@ import type { Helper, Ledger } from '../../../core/schema';
 import { useSettings } from '../../../hooks/useAppData';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useLedger } from '../../../hooks/useStoredData';
-import { usePaySummary } from '../../HelperDetail/usePaySummary';
+import { usePaySummary } from '../../../hooks/usePaySummary';
 import { SummaryPanel } from './SummaryPanel';
 
 /** Shows what is owed in each direction. `helper` must be memoised. */

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { type PaySummary, splitAtDuePeriods, summarizePay } from '../../core/reports/paySummary';
-import type { Helper, Ledger } from '../../core/schema';
-import { useCurrentDate } from '../../hooks/useAppData';
-import { useHelperPeriods } from '../../hooks/useHelperPeriods';
-import { useOpenItems } from '../../hooks/useReport';
-import { combineLoadStates, type Loadable } from '../../hooks/useStoredData';
+import { type PaySummary, splitAtDuePeriods, summarizePay } from '../core/reports/paySummary';
+import type { Helper, Ledger } from '../core/schema';
+import { useCurrentDate } from './useAppData';
+import { useHelperPeriods } from './useHelperPeriods';
+import { useOpenItems } from './useReport';
+import { combineLoadStates, type Loadable } from './useStoredData';
 
 export function usePaySummary(helper: Helper, ledger: Ledger): Loadable<PaySummary> {
   const currentDate = useCurrentDate();
