@@ -1,6 +1,7 @@
 // The schemas of the stored values that wrap core records, and their validation.
 import { z } from 'zod';
 
+import { memoizeByIdentity } from '../core/memoize';
 import {
   attendanceEntrySchema,
   dateRangeSchema,
@@ -38,13 +39,20 @@ export const storedAttendanceDaySchema = z.object({
 
 export type StoredAttendanceDay = z.infer<typeof storedAttendanceDaySchema>;
 
+// A compiled schema validates about six times as fast, but compiling takes a few milliseconds,
+// which a household's short values would not repay at start-up.
+const MIN_TEXT_LENGTH_TO_COMPILE = 4000;
+const compileSchema = memoizeByIdentity((schema: z.ZodType) => z.compile(schema));
+
 /** Returns undefined when `text` is missing, is not JSON or fails `schema`. */
 export function tryParseValue<T>(
   schema: z.ZodType<T>,
   text: string | null | undefined,
 ): T | undefined {
+  if (!text) return undefined;
+  const selectedSchema = text.length < MIN_TEXT_LENGTH_TO_COMPILE ? schema : compileSchema(schema);
   try {
-    return schema.parse(JSON.parse(text ?? ''));
+    return selectedSchema.parse(JSON.parse(text)) as T;
   } catch {
     return undefined;
   }
