@@ -63,10 +63,10 @@ export function createAppData(rootData: RootData): AppData {
 }
 
 export function getPeriodContext(
-  data: Pick<RootData, 'closedRanges' | 'settings'>,
+  { helpers, closedRanges, settings }: Pick<RootData, 'helpers' | 'closedRanges' | 'settings'>,
   currentDate: IsoDate,
 ): PeriodContext {
-  return { closedRanges: data.closedRanges, weekStart: data.settings.weekStart, currentDate };
+  return { helpers, closedRanges, weekStart: settings.weekStart, currentDate };
 }
 
 /** Throws instead of returning an empty value, which would produce a wrong amount. */

@@ -38,11 +38,12 @@ export function useSelectedDate(): IsoDate {
 }
 
 export function usePeriodContext(): PeriodContext {
+  const helpers = useAppData((data) => data.helpers);
   const closedRanges = useAppData((data) => data.closedRanges);
   const weekStart = useAppData((data) => data.settings.weekStart);
   const currentDate = useCurrentDate();
   return useMemo(
-    () => ({ closedRanges, weekStart, currentDate }),
-    [closedRanges, weekStart, currentDate],
+    () => ({ helpers, closedRanges, weekStart, currentDate }),
+    [helpers, closedRanges, weekStart, currentDate],
   );
 }

@@ -14,7 +14,7 @@ export function findPeriodError(
   helper: Helper,
   ledger: Ledger,
   period: DateRange,
-  { currentDate, weekStart }: PeriodContext,
+  { currentDate, weekStart }: Pick<PeriodContext, 'currentDate' | 'weekStart'>,
 ): ClosingError | null {
   const clippedPeriod = clipToEmployment(helper, period, currentDate);
   if (!clippedPeriod) return { code: 'emptyPeriod' };

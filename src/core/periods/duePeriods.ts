@@ -1,7 +1,7 @@
-import { countDays, DAYS_PER_WEEK, getMonth, getMonthRange, shiftDate } from '../dates/calendar';
 import { intersectRanges } from '../dates/ranges';
 import { getEmploymentRange } from '../helpers/employment';
-import type { DateRange, Helper, IsoDate } from '../schema';
+import type { DateRange, Helper } from '../schema';
+import { getDailyDueDate } from './dailyPaydays';
 import {
   getPayPeriod,
   isDailyPeriod,
@@ -9,8 +9,6 @@ import {
   listOpenPeriods,
   type PeriodContext,
 } from './payPeriods';
-
-const DAYS_PER_FORTNIGHT = 14;
 
 /** Lists every open period of the whole employment, oldest first. */
 export function listAllOpenPeriods(helper: Helper, context: PeriodContext): DateRange[] {
@@ -39,28 +37,4 @@ export function listDuePeriods(helper: Helper, context: PeriodContext): DateRang
     if (!isDailyPeriod(helper, period)) return [];
     return intersectRanges(period, { ...period, endDate: getDailyDueDate(helper, context) }) ?? [];
   });
-}
-
-/**
- * Returns the last date of daily pay that is due. That is the end of the previous month, unless
- * the newest record shows that the helper is paid every week or fortnight.
- */
-function getDailyDueDate(helper: Helper, { closedRanges, currentDate }: PeriodContext): IsoDate {
-  const latestPeriod = closedRanges.get(helper.id)?.latestPeriod;
-  const intervalDayCount = latestPeriod ? inferPaydayInterval(latestPeriod) : null;
-  if (!latestPeriod || intervalDayCount === null) {
-    return shiftDate(getMonthRange(getMonth(currentDate)).startDate, -1);
-  }
-  const nextPayday = shiftDate(latestPeriod.endDate, intervalDayCount);
-  return nextPayday <= currentDate ? currentDate : latestPeriod.endDate;
-}
-
-/** Returns 7 or 14 days, or null for a monthly payday. */
-function inferPaydayInterval(latestPeriod: DateRange): number | null {
-  const dayCount = countDays(latestPeriod);
-  const { endDate } = latestPeriod;
-  const isRestOfMonth =
-    endDate === getMonthRange(getMonth(endDate)).endDate && dayCount % DAYS_PER_WEEK !== 0;
-  if (dayCount > DAYS_PER_FORTNIGHT || isRestOfMonth) return null;
-  return dayCount > DAYS_PER_WEEK ? DAYS_PER_FORTNIGHT : DAYS_PER_WEEK;
 }

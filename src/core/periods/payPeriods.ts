@@ -12,6 +12,7 @@ import type { DateRange, Helper, IsoDate, WeekStart } from '../schema';
 import { type ClosedRanges, getLastClosedDate, listClosedRanges } from './closedRanges';
 
 export interface PeriodContext {
+  helpers: readonly Helper[];
   closedRanges: ClosedRanges;
   weekStart: WeekStart;
   currentDate: IsoDate;

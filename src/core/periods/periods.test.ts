@@ -31,7 +31,7 @@ function createContext(
   const closedRanges = updateClosedRanges(new Map(), [
     { ...createEmptyLedger(HELPER_ID), salaryRecords },
   ]);
-  return { closedRanges, weekStart, currentDate: `2026-${currentDate}` };
+  return { helpers: [], closedRanges, weekStart, currentDate: `2026-${currentDate}` };
 }
 
 function formatPeriods(periods: DateRange[]) {
@@ -166,9 +166,10 @@ describe('excludeUntrackedDays, for a helper who was added on 1 June', () => {
     expect(excludeUntrackedDays(monthlyHelper, [MAY], new Map(), markedDays)).toEqual([MAY]);
   });
 
-  test('daily pay before the last close is kept when it has attendance', () => {
+  test('daily pay before the last close starts at its first entry', () => {
     const { closedRanges } = createContext('07-02', ['06-01..06-30']);
-    expect(excludeUntrackedDays(dailyHelper, [MAY], closedRanges, markedDays)).toEqual([MAY]);
+    const periods = excludeUntrackedDays(dailyHelper, [MAY], closedRanges, markedDays);
+    expect(formatPeriods(periods)).toEqual(['05-20..05-31']);
   });
 
   test('daily pay before the last close is dropped when it has none', () => {

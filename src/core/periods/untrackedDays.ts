@@ -43,7 +43,7 @@ export function excludeUntrackedDays(
     listHelperEntries(attendanceDays, helper.id, period)[0]?.date;
 
   return periods.flatMap((period) => {
-    if (isDailyGap(helper, period, closedRanges)) return findFirstMarkedDate(period) ? period : [];
+    if (isDailyGap(helper, period, closedRanges) && !findFirstMarkedDate(period)) return [];
     if (period.startDate >= creationDate) return period;
     const firstTrackedDate = getMinDate(findFirstMarkedDate(period) ?? creationDate, creationDate);
     if (firstTrackedDate > period.endDate) return [];

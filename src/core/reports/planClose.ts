@@ -1,4 +1,3 @@
-import { getPeriodContext } from '../appData';
 import { addPayment } from '../ledger/addPayment';
 import { addSalaryRecord, findPeriodError, findRecoveryError } from '../ledger/closing';
 import { getPaymentStatus } from '../ledger/payments';
@@ -66,9 +65,9 @@ function addPeriodToPlan(
   request: CloseRequest,
 ): Result<ClosePlan> {
   const { data, createId, closedAt } = context;
-  const { currency } = data.settings;
-  const periodContext = getPeriodContext(data, data.currentDate);
-  const periodError = findPeriodError(helper, ledger, request.period, periodContext);
+  const { currency, weekStart } = data.settings;
+  const { currentDate } = data;
+  const periodError = findPeriodError(helper, ledger, request.period, { currentDate, weekStart });
   if (periodError) return createFailure(periodError);
 
   const salary = calculatePeriodSalary(data, helper, ledger, request.period, request);

@@ -150,10 +150,10 @@ describe('the dates', () => {
     });
 
     test('can be replaced by the open part', async () => {
-      await pressButton('Use 8–30 Jun 2026');
+      await pressButton('Use 8–28 Jun 2026');
       await pressButton('Close & save');
 
-      expect(screen.getByTestId('record-summary')).toHaveTextContent(/8–30 Jun 2026/);
+      expect(screen.getByTestId('record-summary')).toHaveTextContent(/8–28 Jun 2026/);
     });
   });
 });
