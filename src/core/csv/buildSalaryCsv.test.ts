@@ -40,6 +40,7 @@ test("a line's row has its helper, period, operands and amount", () => {
       Amount: '9000.00',
       'Net pay': '9000.00',
       Paid: '1000.00',
+      'Overpayment carried': '0.00',
       'Still due': '8000.00',
     },
   ]);
@@ -59,6 +60,19 @@ test("a period's net pay appears once", () => {
   const source = createPayslipSource({ adjustments: [createAdjustment()] });
 
   expect(exportRows(source).map((row) => row['Net pay'])).toEqual(['14000.00', '']);
+});
+
+test('an overpayment is carried out of its period as a negative amount', () => {
+  const source = createPayslipSource({
+    isClosed: true,
+    payments: [createPayment({ amount: 15_300_00 })],
+  });
+
+  expect(exportRows(source)[0]).toMatchObject({
+    'Net pay': '15000.00',
+    Paid: '15300.00',
+    'Overpayment carried': '-300.00',
+  });
 });
 
 test('an open period is marked as provisional', () => {

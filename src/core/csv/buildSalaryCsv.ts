@@ -25,7 +25,7 @@ const LINE_COLUMNS = [
   'Sunday multiplier',
   'Amount',
 ];
-const TOTAL_COLUMNS = ['Net pay', 'Paid', 'Still due'];
+const TOTAL_COLUMNS = ['Net pay', 'Paid', 'Overpayment carried', 'Still due'];
 
 function buildPeriodCells({
   helper,
@@ -65,7 +65,8 @@ function buildLineCells(line: SalaryLine, currency: string): CsvCell[] {
 function buildPeriodRows(source: PayslipSource): CsvCell[][] {
   const { breakdown, currency, paymentStatus } = source;
   const periodCells = buildPeriodCells(source);
-  const totalCells = [breakdown.net, paymentStatus.paidAmount, paymentStatus.dueAmount].map(
+  const { paidAmount, creditAmount, overpaidAmount, dueAmount } = paymentStatus;
+  const totalCells = [breakdown.net, paidAmount, creditAmount - overpaidAmount, dueAmount].map(
     (amount) => ({ amount, currency }),
   );
   const [firstLineCells = LINE_COLUMNS.map(() => null), ...otherLinesCells] = breakdown.lines.map(
