@@ -1,33 +1,29 @@
 import { useMemo } from 'react';
 
 import { listHelperEntries } from '../core/attendance/attendanceDay';
-import { shiftDate } from '../core/dates/calendar';
-import { listAllOpenPeriods } from '../core/periods/duePeriods';
 import { listRequiredDates } from '../core/reports/calculatePeriodSalary';
+import type { HelperPeriods } from '../core/reports/reportPeriods';
 import type { DateRange, Helper } from '../core/schema';
-import { usePeriodContext } from './useAppData';
+import { usePrecedingPeriods } from './useReport';
 import { useAttendanceOnDates } from './useStoredData';
 
-export interface HelperPeriod {
+interface HelperPeriod {
   helper: Helper;
   period: DateRange;
 }
 
 /**
- * Returns the open periods with attendance that come before `closingPeriods`, oldest first per
- * helper. `closingPeriods` must be memoised and hold each helper's first period to close.
+ * Returns the open periods with attendance that come before the memoised `closingPeriods`, oldest
+ * first per helper.
  */
-export function useEarlierOpenPeriods(closingPeriods: readonly HelperPeriod[]): HelperPeriod[] {
-  const context = usePeriodContext();
+export function useEarlierOpenPeriods(closingPeriods: readonly HelperPeriods[]): HelperPeriod[] {
+  const precedingPeriods = usePrecedingPeriods(closingPeriods).value;
   const candidates = useMemo(
     () =>
-      closingPeriods.flatMap(({ helper, period: closingPeriod }) =>
-        listAllOpenPeriods(helper, {
-          ...context,
-          currentDate: shiftDate(closingPeriod.startDate, -1),
-        }).map((period) => ({ helper, period })),
+      (precedingPeriods ?? []).flatMap(({ helper, periods }) =>
+        periods.map((period) => ({ helper, period })),
       ),
-    [closingPeriods, context],
+    [precedingPeriods],
   );
   const dates = useMemo(
     () => listRequiredDates(candidates.map(({ period }) => period)),

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { hasOpenBalance } from '../core/ledger/balances';
 import { listRequiredDates, type ReportData } from '../core/reports/calculatePeriodSalary';
 import {
   calculateOpenItems,
@@ -11,6 +12,7 @@ import {
 import {
   type HelperPeriods,
   listCandidatePeriods,
+  listPrecedingPeriods,
   listSelectionDates,
   type ReportScope,
   selectReportPeriods,
@@ -28,17 +30,11 @@ import {
 const NO_HELPER_PERIODS: HelperPeriods[] = [];
 const OPEN_PERIODS_SCOPE: ReportScope = { kind: 'unclosed' };
 
-/** Returns each helper's open periods in `scope`. It reads no ledger. Memoise both arguments. */
-export function useReportPeriods(
-  helpers: readonly Helper[],
+function useSelectedPeriods(
+  candidates: HelperPeriods[],
   scope: ReportScope,
 ): Loadable<HelperPeriods[]> {
-  const context = usePeriodContext();
-  const candidates = useMemo(
-    () => listCandidatePeriods(helpers, scope, context),
-    [helpers, scope, context],
-  );
-  const { closedRanges } = context;
+  const closedRanges = useAppData((data) => data.closedRanges);
   const dates = useMemo(
     () => listSelectionDates(candidates, closedRanges),
     [candidates, closedRanges],
@@ -49,6 +45,44 @@ export function useReportPeriods(
     [candidates, scope, closedRanges, attendanceDays],
   );
   return { ...loadState, value };
+}
+
+/** Returns each helper's open periods in `scope`. It reads no ledger. Memoise both arguments. */
+export function useReportPeriods(
+  helpers: readonly Helper[],
+  scope: ReportScope,
+): Loadable<HelperPeriods[]> {
+  const context = usePeriodContext();
+  const candidates = useMemo(
+    () => listCandidatePeriods(helpers, scope, context),
+    [helpers, scope, context],
+  );
+  return useSelectedPeriods(candidates, scope);
+}
+
+/** Returns the open periods before each helper's first of the memoised `helperPeriods`. */
+export function usePrecedingPeriods(
+  helperPeriods: readonly HelperPeriods[],
+): Loadable<HelperPeriods[]> {
+  const context = usePeriodContext();
+  const candidates = useMemo(
+    () => listPrecedingPeriods(helperPeriods, context),
+    [helperPeriods, context],
+  );
+  return useSelectedPeriods(candidates, OPEN_PERIODS_SCOPE);
+}
+
+/** Keeps the helpers whose pay can depend on an earlier open period, so that no other loads one. */
+function usePeriodsWithOpenBalance(helperPeriods: readonly HelperPeriods[]): HelperPeriods[] {
+  const ledgers = useAppData((data) => data.ledgers);
+  return useMemo(
+    () =>
+      helperPeriods.filter(({ helper }) => {
+        const ledger = ledgers.get(helper.id);
+        return ledger && hasOpenBalance(ledger);
+      }),
+    [helperPeriods, ledgers],
+  );
 }
 
 /** Loads the attendance, ledgers and saved records that `helperPeriods` and `scope` need. */
@@ -94,10 +128,41 @@ function useReportData(
 /** Returns the open periods and saved records of `helpers` in `scope`. Memoise both arguments. */
 export function useReport(helpers: readonly Helper[], scope: ReportScope): Loadable<ReportItem[]> {
   const { value: helperPeriods, ...periodsState } = useReportPeriods(helpers, scope);
-  const { value: data, ...dataState } = useReportData(helperPeriods ?? NO_HELPER_PERIODS, scope);
+  const { value: precedingPeriods, ...precedingState } = usePrecedingPeriods(
+    usePeriodsWithOpenBalance(helperPeriods ?? NO_HELPER_PERIODS),
+  );
+  const requiredPeriods = useMemo(
+    () => [...(helperPeriods ?? []), ...(precedingPeriods ?? [])],
+    [helperPeriods, precedingPeriods],
+  );
+  const { value: data, ...dataState } = useReportData(requiredPeriods, scope);
   const value = useMemo(
-    () => data && helperPeriods && calculateReport(data, helperPeriods, scope),
-    [data, helperPeriods, scope],
+    () =>
+      data &&
+      helperPeriods &&
+      precedingPeriods &&
+      calculateReport(data, helperPeriods, scope, precedingPeriods),
+    [data, helperPeriods, scope, precedingPeriods],
+  );
+  return { ...[periodsState, precedingState, dataState].reduce(combineLoadStates), value };
+}
+
+/** Returns exactly what closing only the open periods in `scope` would save. Memoise both arguments. */
+export function useBatchItems(
+  helpers: readonly Helper[],
+  scope: ReportScope,
+): Loadable<OpenReportItem[]> {
+  const { value: helperPeriods, ...periodsState } = useReportPeriods(helpers, scope);
+  const { value: data, ...dataState } = useReportData(
+    helperPeriods ?? NO_HELPER_PERIODS,
+    OPEN_PERIODS_SCOPE,
+  );
+  const value = useMemo(
+    () =>
+      data &&
+      helperPeriods &&
+      helperPeriods.flatMap(({ helper, periods }) => calculateOpenItems(data, helper, periods)),
+    [data, helperPeriods],
   );
   return { ...combineLoadStates(periodsState, dataState), value };
 }

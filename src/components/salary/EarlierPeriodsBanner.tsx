@@ -4,14 +4,15 @@ import { useMemo, type ReactElement } from 'react';
 import { formatDateRange } from '../../core/dates/formatDate';
 import { getPeriodRange } from '../../core/dates/ranges';
 import type { OpenReportItem } from '../../core/reports/calculateReport';
-import { useEarlierOpenPeriods, type HelperPeriod } from '../../hooks/useEarlierOpenPeriods';
+import type { HelperPeriods } from '../../core/reports/reportPeriods';
+import { useEarlierOpenPeriods } from '../../hooks/useEarlierOpenPeriods';
 import { Banner } from '../Banner';
 import { TextButton } from '../TextButton';
 
-function listFirstPeriods(items: readonly OpenReportItem[]): HelperPeriod[] {
+function listFirstPeriods(items: readonly OpenReportItem[]): HelperPeriods[] {
   return items
     .filter((item, index) => item.helper !== items[index - 1]?.helper)
-    .map(({ helper, breakdown }) => ({ helper, period: getPeriodRange(breakdown) }));
+    .map(({ helper, breakdown }) => ({ helper, periods: [getPeriodRange(breakdown)] }));
 }
 
 /**
@@ -31,6 +32,9 @@ export function EarlierPeriodsBanner({
   const { helper, period } = firstPeriod;
   const periodText = formatDateRange(period);
   const hasSeveralPeriods = otherPeriods.length > 0;
+  const adjustmentsText = items.some((item) => item.breakdown.appliedAdjustments.length > 0)
+    ? ' Close it first, or its advances, bonuses and deductions count here instead.'
+    : '';
   return (
     <Banner
       tone="warning"
@@ -39,7 +43,7 @@ export function EarlierPeriodsBanner({
           ? `${earlierPeriods.length} earlier periods are still open`
           : 'An earlier period is still open'
       }
-      message={`${helper.name} has marked days in ${periodText} that this close doesn't pay.`}
+      message={`${helper.name} has marked days in ${periodText} that this close doesn't pay.${adjustmentsText}`}
     >
       <TextButton
         label={`Review ${periodText}`}

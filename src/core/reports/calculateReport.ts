@@ -102,18 +102,28 @@ export function listScopeRecords(ledger: Ledger, scope: ReportScope): SalaryReco
   return listRecordsSince(ledger, startDate).filter((record) => record.periodEnd <= endDate);
 }
 
-/** Returns the items in the order of `helperPeriods`, and each helper's in date order. */
+/**
+ * Returns the items in the order of `helperPeriods`, and each helper's in date order.
+ * `precedingPeriods` have no items but take their adjustments first, so that the reports of two open
+ * months do not both count one.
+ */
 export function calculateReport(
   data: ReportData,
   helperPeriods: readonly HelperPeriods[],
   scope: ReportScope,
+  precedingPeriods: readonly HelperPeriods[] = [],
 ): ReportItem[] {
+  const precedingPeriodsByHelperId = new Map(
+    precedingPeriods.map(({ helper, periods }) => [helper.id, periods]),
+  );
   return helperPeriods.flatMap(({ helper, periods }) => {
     const ledger = getLoadedValue(data.ledgers, helper.id);
     const closedItems = listScopeRecords(ledger, scope).map(({ id }) =>
       createClosedItem(helper, ledger, getLoadedValue(data.salaryRecords, id)),
     );
-    return [...closedItems, ...calculateOpenItems(data, helper, periods)].sort((left, right) =>
+    const hiddenPeriods = precedingPeriodsByHelperId.get(helper.id) ?? [];
+    const openItems = calculateOpenItems(data, helper, [...hiddenPeriods, ...periods]);
+    return [...closedItems, ...openItems.slice(hiddenPeriods.length)].sort((left, right) =>
       compareDates(left.breakdown.periodStart, right.breakdown.periodStart),
     );
   });

@@ -1,5 +1,5 @@
 import type { AttendanceDays } from '../attendance/attendanceDay';
-import { listDates } from '../dates/calendar';
+import { listDates, shiftDate } from '../dates/calendar';
 import type { ClosedRanges } from '../periods/closedRanges';
 import {
   listAllOpenPeriods,
@@ -46,6 +46,18 @@ export function listCandidatePeriods(
   context: PeriodContext,
 ): HelperPeriods[] {
   return helpers.map((helper) => ({ helper, periods: listScopePeriods(helper, scope, context) }));
+}
+
+/** As `listCandidatePeriods`, for the open periods before each helper's first of `helperPeriods`. */
+export function listPrecedingPeriods(
+  helperPeriods: readonly HelperPeriods[],
+  context: PeriodContext,
+): HelperPeriods[] {
+  return helperPeriods.flatMap(({ helper, periods: [firstPeriod] }) => {
+    if (!firstPeriod) return [];
+    const currentDate = shiftDate(firstPeriod.startDate, -1);
+    return { helper, periods: listAllOpenPeriods(helper, { ...context, currentDate }) };
+  });
 }
 
 /** Lists the dates that must be loaded for `selectReportPeriods`. Usually there are none. */

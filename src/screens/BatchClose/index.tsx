@@ -1,13 +1,12 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { LoadFallback } from '../../components/LoadFallback';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { isOpenItem } from '../../core/reports/reportItems';
 import { useFilteredHelpers } from '../../hooks/useFilteredHelpers';
-import { useReport } from '../../hooks/useReport';
+import { useBatchItems } from '../../hooks/useReport';
 import type { RootStackParamList, RootStackScreenProps } from '../../navigation/routes';
 import { BatchResult } from './components/BatchResult';
 import { BatchReview } from './components/BatchReview';
@@ -23,13 +22,12 @@ export function BatchCloseScreen({ route }: RootStackScreenProps<'BatchClose'>):
 }
 
 function CurrentStep({ scope, helperId }: RootStackParamList['BatchClose']): ReactElement {
-  const report = useReport(useFilteredHelpers(helperId), scope);
-  const items = useMemo(() => report.value?.filter(isOpenItem), [report.value]);
+  const { value: items, ...loadState } = useBatchItems(useFilteredHelpers(helperId), scope);
   const { step, choices, outcome, updateChoices, closeItems, returnToReview } = useBatchClose();
 
   if (step === 'closing') return <LoadingState message="Saving…" />;
   if (step === 'result') return <BatchResult outcome={outcome} onRetry={returnToReview} />;
-  if (!items) return <LoadFallback loadState={report} />;
+  if (!items) return <LoadFallback loadState={loadState} />;
   if (items.length === 0) {
     return (
       <EmptyState

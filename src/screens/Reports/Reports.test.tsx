@@ -39,6 +39,27 @@ function listRowLabels() {
     .map((row) => row.props.accessibilityLabel);
 }
 
+describe('on 1 July, with a bonus of 1,000 in open June', () => {
+  beforeEach(() =>
+    openReports({
+      currentDate: '2026-07-01',
+      attendanceEntries: createEntries('present', '2026-06-01', '2026-07-01'),
+      adjustments: [createAdjustment({ kind: 'bonus' })],
+    }),
+  );
+
+  test("July's report leaves the bonus to June", () => {
+    expect(screen.getByLabelText('Net pay: ₹500.00')).toBeOnTheScreen();
+  });
+
+  test('closing July first says that it takes the bonus', async () => {
+    await pressButton('Close & save');
+
+    expect(screen.getByLabelText('Net pay: ₹1,500.00')).toBeOnTheScreen();
+    expect(screen.getByText(/bonuses and deductions count here instead/)).toBeOnTheScreen();
+  });
+});
+
 describe('periods', () => {
   test('without helpers it offers to add one', async () => {
     await openReports({ helpers: [], attendanceEntries: [] });
