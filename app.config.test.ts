@@ -1,4 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import config from './app.config';
 
 /** Returns the Android manifest, Info.plist and entitlements after every config plugin has run. */
 function resolveNativeConfig({ isDevelopmentBuild }) {
@@ -66,4 +71,24 @@ describe('a release build', () => {
 test('a development build keeps the INTERNET permission', () => {
   const { manifest } = resolveNativeConfig({ isDevelopmentBuild: true });
   expect(listPermissions(manifest, { isRemoved: false })).toEqual(['INTERNET']);
+});
+
+// The script evaluates each `initialLayout` module with every package import left empty.
+test("the Xcode phase that builds expo-widgets' layout registry succeeds", () => {
+  const [, { widgets }] = config.plugins.find(([name]) => name === 'expo-widgets');
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'wagenest-'));
+  const configPath = path.join(outputDirectory, 'config.json');
+  const layouts = widgets.map(({ name, ios }) => ({ name, initialLayout: ios.initialLayout }));
+  writeFileSync(configPath, JSON.stringify({ widgets: layouts }));
+
+  const { status } = spawnSync(process.execPath, [
+    path.join(__dirname, 'node_modules/expo-widgets/scripts/build-layout-registry.mjs'),
+    __dirname,
+    'ios',
+    path.join(outputDirectory, 'registry.json'),
+    configPath,
+  ]);
+  rmSync(outputDirectory, { recursive: true });
+
+  expect(status).toBe(0);
 });

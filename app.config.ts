@@ -66,7 +66,6 @@ const iosWidgets = {
       ios: {
         supportedFamilies: ['systemSmall', 'systemMedium'],
         contentMarginsDisabled: true,
-        initialLayout: './src/widgets/ios/attendanceWidget.ts',
       },
     },
   ],

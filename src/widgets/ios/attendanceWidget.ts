@@ -1,5 +1,3 @@
-// Xcode also evaluates this module at build time (`initialLayout` in app.config.ts), so that the
-// widget has content before the app's first launch.
 import { createWidget } from 'expo-widgets';
 
 import { OPEN_APP_MODEL } from '../widgetModel';
