@@ -86,6 +86,11 @@ describe('printing', () => {
     expect(getSharedFile()).toMatchObject({ name: 'payslip.pdf', exists: true });
   });
 
+  test('the text size does not follow the system font size', async () => {
+    await printing.sharePdf(PAYSLIP);
+    expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+  });
+
   test('the same name can be shared twice', async () => {
     await printing.sharePdf(PAYSLIP);
     jest.spyOn(Date, 'now').mockReturnValue(getSharedFile().lastModified);

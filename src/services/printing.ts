@@ -13,10 +13,13 @@ const A4_PAGE = {
   margins: { top: 40, right: 40, bottom: 40, left: 40 },
 };
 
+// Android's web view would otherwise scale the text by the system font size.
+const TEXT_ZOOM_PERCENT = 100;
+
 export const printing: Printing = {
   sharePdf: ({ fileName, html }) =>
     callDevice({ code: 'sharingFailed' }, async () => {
-      const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+      const { uri } = await printToFileAsync({ html, ...A4_PAGE, textZoom: TEXT_ZOOM_PERCENT });
       // expo-print gives the PDF a random name, which the recipient would see.
       const namedFile = prepareShareFile(fileName);
       await new File(uri).move(namedFile, { overwrite: true });
