@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AdjustmentsScreen } from '../screens/Adjustments';
@@ -14,12 +17,19 @@ import { useTodayLink } from './useTodayLink';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // iOS 26 otherwise goes back on a swipe anywhere, which overrides the month grid's own swipe.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator(): ReactElement {
   useTodayLink();
 
   // Every screen is a card: on iOS a native modal would cover the sheets, dialogs and toast.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="HelperForm" component={HelperFormScreen} />
       <Stack.Screen name="HelperDetail" component={HelperDetailScreen} />
