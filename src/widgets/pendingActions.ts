@@ -6,21 +6,24 @@ import { type Result, SUCCESS } from '../core/result';
 import { type IsoDate, type PendingAction, pendingActionSchema } from '../core/schema';
 import { commitAttendanceEdits } from '../state/commands/attendance';
 import { commitChanges } from '../state/commitChanges';
-import { refreshCurrentDate } from '../state/currentDate';
 import { readMissingData } from '../state/loadData';
 import { runCommand } from '../state/runCommand';
-import { getTimestamp, type Runtime } from '../state/runtime';
+import type { Runtime } from '../state/runtime';
 import { showToast } from '../state/toast';
 import { describeSkippedActions, type SkipCause } from './describeSkippedActions';
 
-/** Stores a tap for the clock's date, which can be later than the date that the widget shows. */
-export function appendPendingAction(runtime: Runtime, helperId: string): Promise<Result> {
+/** Stores a tap for the date of `tapTime`, which can be later than the date that the widget shows. */
+export function appendPendingAction(
+  runtime: Runtime,
+  helperId: string,
+  tapTime = runtime.services.clock.getNow(),
+): Promise<Result> {
   const action: PendingAction = {
     id: runtime.services.createId(),
     helperId,
-    date: refreshCurrentDate(runtime),
+    date: getLocalDate(tapTime),
     status: 'present',
-    createdAt: getTimestamp(runtime),
+    createdAt: tapTime.toISOString(),
   };
   return runCommand(runtime, () => {
     const { pendingActions } = runtime.dataStore.getState();

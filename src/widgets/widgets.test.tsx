@@ -134,6 +134,16 @@ if (Platform.OS === 'android') {
       expect(attendanceEntries.at(-1)).toMatchObject({ helperId: 'Asha', date: '2026-06-02' });
     });
 
+    test('a tap whose task is deferred past midnight marks the day of the tap', async () => {
+      const tapTime = new Date('2026-06-01T18:00').getTime();
+      services.clock.setDate('2026-06-02', '07:00');
+
+      await homeScreen.sendEvent('WIDGET_CLICK', 'MARK_PRESENT', { helperId: 'Asha', tapTime });
+
+      const { attendanceEntries } = await readStoredDataset(services);
+      expect(attendanceEntries.at(-1)).toMatchObject({ helperId: 'Asha', date: '2026-06-01' });
+    });
+
     test('a tap without a valid helperId stores nothing', async () => {
       const storedValues = new Map(services.keyValueStore.values);
 
