@@ -21,6 +21,8 @@ export function AdjustmentProgress({ adjustment, helper }: AdjustmentProgressPro
   return (
     <View style={styles.container}>
       <ProgressBar
+        // A recycled list row would otherwise animate from the previous adjustment's progress.
+        key={adjustment.id}
         progress={settledAmount / amount}
         tone={state === 'settled' ? 'success' : KIND_PRESENTATIONS[kind].tone}
         accessibilityLabel={`${formatMoney(settledAmount)} of ${formatMoney(amount)} settled`}
