@@ -16,8 +16,8 @@ interface EraseDialogProps {
 
 const CONFIRMATION_WORD = 'ERASE';
 const ERASED_TOAST: ToastInput = { message: 'All data erased.', tone: 'info' };
-const CACHE_FAILURE_TOAST: ToastInput = {
-  message: 'Your data was erased, but copies of shared files remain. Erase again to remove them.',
+const REMAINING_COPIES_TOAST: ToastInput = {
+  message: 'Your data was erased, but copies remain on this phone. Erase again to remove them.',
   tone: 'error',
 };
 
@@ -31,7 +31,7 @@ export function EraseDialog({ isDataReadable, onClose }: EraseDialogProps): Reac
     const erased = await runWithProgress('Erasing your data…', () => eraseAllData(runtime));
     if (!erased.ok) return;
     onClose();
-    showToast(runtime, erased.value.areCachedFilesDeleted ? ERASED_TOAST : CACHE_FAILURE_TOAST);
+    showToast(runtime, erased.value.areCopiesDeleted ? ERASED_TOAST : REMAINING_COPIES_TOAST);
   }
 
   if (progressDialog) return progressDialog;

@@ -42,5 +42,11 @@ test('reports cached files that could not be deleted', async () => {
   runtime.services.sharing.deleteCachedFiles.mockResolvedValue(
     createFailure({ code: 'storageWriteFailed' }),
   );
-  expect((await eraseAllData(runtime)).value).toEqual({ areCachedFilesDeleted: false });
+  expect((await eraseAllData(runtime)).value).toEqual({ areCopiesDeleted: false });
+});
+
+test('reports an older generation that could not be deleted', async () => {
+  const runtime = await createTestRuntime(CURRENT_DATA);
+  jest.spyOn(runtime.services.keyValueStore, 'removeMany').mockRejectedValue(new Error('disk I/O'));
+  expect((await eraseAllData(runtime)).value).toEqual({ areCopiesDeleted: false });
 });
