@@ -5,7 +5,7 @@ import type { DateRange, IsoDate, MinorUnits } from './schema';
 export type AttendanceError =
   | { code: 'futureDate' }
   | { code: 'beforeStartDate'; helperId: string; date: IsoDate; startDate: IsoDate }
-  | { code: 'outsideEmployment'; date: IsoDate }
+  | { code: 'outsideEmployment'; helperId: string; date: IsoDate; gap: DateRange | undefined }
   | { code: 'periodClosed'; helperId: string; date: IsoDate }
   | { code: 'invalidDateRange' }
   | { code: 'dateRangeTooLong'; maxDayCount: number };

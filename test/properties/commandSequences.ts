@@ -18,6 +18,7 @@ import { changeCurrency } from '../../src/state/commands/currency';
 import {
   archiveHelper,
   deleteHelper,
+  moveReturnDate,
   moveStartDate,
   restoreHelper,
   saveHelper,
@@ -148,6 +149,8 @@ const COMMANDS: Record<string, Command> = {
       helperId: helper.id,
       startDate: shiftDate(helper.startDate, flag ? dayCount : -dayCount),
     }),
+  moveReturnDate: (runtime, { helperId, date }) =>
+    moveReturnDate(runtime, { helperId, returnDate: date }),
   toggleArchived: (runtime, { helper, helperId, dayCount }) =>
     helper.archived
       ? restoreHelper(runtime, { helperId, returnDate: shiftDate(helper.endDate!, dayCount) })

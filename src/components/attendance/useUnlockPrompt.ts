@@ -1,11 +1,11 @@
 import type { HelperDay } from '../../core/attendance/attendanceEdits';
-import { formatDate } from '../../core/dates/formatDate';
+import { formatDate, formatDateRange } from '../../core/dates/formatDate';
 import type { AppError } from '../../core/errors';
-import type { IsoDate } from '../../core/schema';
+import type { DateRange, IsoDate } from '../../core/schema';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useReopenPrompt } from '../../hooks/useReopenPrompt';
 import { useRuntime } from '../../hooks/useRuntime';
-import { moveStartDate } from '../../state/commands/helpers';
+import { moveReturnDate, moveStartDate } from '../../state/commands/helpers';
 import { showErrorToast } from '../../state/toast';
 
 /**
@@ -33,6 +33,21 @@ export function useUnlockPrompt(): (error: AppError) => Promise<boolean> {
     return result.ok;
   }
 
+  async function promptReturnDateMove(
+    { helperId, date }: HelperDay,
+    gap: DateRange,
+  ): Promise<boolean> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Move the return date back?',
+      message: `${formatDateRange(gap)} is a break without pay. If this helper was back on ${formatDate(date)}, pay is counted from that day.`,
+      confirmLabel: 'Move return date',
+    });
+    if (!isConfirmed) return false;
+    const result = await moveReturnDate(runtime, { helperId, returnDate: date });
+    if (!result.ok) showErrorToast(runtime, result.error);
+    return result.ok;
+  }
+
   return async function promptUnlock(error) {
     if (error.code === 'periodClosed') {
       return promptReopen({
@@ -42,6 +57,9 @@ export function useUnlockPrompt(): (error: AppError) => Promise<boolean> {
       });
     }
     if (error.code === 'beforeStartDate') return promptStartDateMove(error);
+    if (error.code === 'outsideEmployment' && error.gap) {
+      return promptReturnDateMove(error, error.gap);
+    }
     showErrorToast(runtime, error);
     return false;
   };

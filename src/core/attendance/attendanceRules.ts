@@ -1,6 +1,6 @@
 import { getWeekday, shiftDate } from '../dates/calendar';
 import type { AttendanceError } from '../errors';
-import { isEmployedOn } from '../helpers/employment';
+import { findGapOnDate, isEmployedOn } from '../helpers/employment';
 import { getPayTermsOn } from '../helpers/payTerms';
 import { type ClosedRanges, isDateClosed } from '../periods/closedRanges';
 import type { DayStatus, Helper, IsoDate } from '../schema';
@@ -53,8 +53,11 @@ export function findDayLock(
   const { id: helperId, startDate } = helper;
   if (date > currentDate) return { code: 'futureDate' };
   if (date < startDate) return { code: 'beforeStartDate', helperId, date, startDate };
-  if (!isEmployedOn(helper, date)) return { code: 'outsideEmployment', date };
+  // A record can span a gap in employment, and must be reopened before that gap is shortened.
   if (isDateClosed(closedRanges, helperId, date)) return { code: 'periodClosed', helperId, date };
+  if (!isEmployedOn(helper, date)) {
+    return { code: 'outsideEmployment', helperId, date, gap: findGapOnDate(helper, date) };
+  }
   return null;
 }
 

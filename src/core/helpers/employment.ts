@@ -2,11 +2,15 @@ import { shiftDate } from '../dates/calendar';
 import { containsDate, getMinDate, intersectRanges, subtractRanges } from '../dates/ranges';
 import { type DateRange, type Helper, type IsoDate, MAX_DATE } from '../schema';
 
+export function findGapOnDate(helper: Helper, date: IsoDate): DateRange | undefined {
+  return helper.inactiveRanges.find((range) => containsDate(range, date));
+}
+
 export function isEmployedOn(helper: Helper, date: IsoDate): boolean {
   return (
     date >= helper.startDate &&
     (helper.endDate === null || date <= helper.endDate) &&
-    !helper.inactiveRanges.some((range) => containsDate(range, date))
+    !findGapOnDate(helper, date)
   );
 }
 
@@ -35,7 +39,7 @@ export function clipToEmployment(
 
 /** Archives the helper. A `lastWorkingDay` inside a gap moves back to the day before that gap. */
 export function endEmployment(helper: Helper, lastWorkingDay: IsoDate): Helper {
-  const gap = helper.inactiveRanges.find((range) => containsDate(range, lastWorkingDay));
+  const gap = findGapOnDate(helper, lastWorkingDay);
   const endDate = gap ? shiftDate(gap.startDate, -1) : lastWorkingDay;
   const inactiveRanges = helper.inactiveRanges.filter((range) => range.endDate < endDate);
   return { ...helper, archived: true, endDate, inactiveRanges };
@@ -49,6 +53,14 @@ export function resumeEmployment(helper: Helper, returnDate: IsoDate): Helper {
   return gap.startDate <= gap.endDate
     ? { ...restoredHelper, inactiveRanges: [...helper.inactiveRanges, gap] }
     : restoredHelper;
+}
+
+/** Ends the gap that contains `returnDate` on the day before, or removes it if no day is left. */
+export function shortenGap(helper: Helper, returnDate: IsoDate): Helper {
+  const inactiveRanges = helper.inactiveRanges.flatMap((gap) =>
+    containsDate(gap, returnDate) ? subtractRanges(gap, [{ ...gap, startDate: returnDate }]) : gap,
+  );
+  return { ...helper, inactiveRanges };
 }
 
 /** Lists the ranges that a later start date or an earlier end date removes from the employment. */

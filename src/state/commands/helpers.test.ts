@@ -7,7 +7,7 @@ import {
 } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { HELPER_COLORS } from '../../core/helpers/helperColors';
-import { archiveHelper, moveStartDate, restoreHelper, saveHelper } from './helpers';
+import { archiveHelper, moveReturnDate, moveStartDate, restoreHelper, saveHelper } from './helpers';
 
 const helper = createHelper({ payType: 'monthly', rate: 30000_00, color: HELPER_COLORS[0]!.hex });
 const raisedHelper = { ...helper, rate: 36000_00 };
@@ -154,4 +154,16 @@ describe('restoreHelper', () => {
     ]);
     expect(restoredHelper.color).toBe(HELPER_COLORS[1]!.hex);
   });
+});
+
+test.each([
+  ['2026-06-15', [{ startDate: '2026-06-11', endDate: '2026-06-14' }]],
+  ['2026-06-11', []],
+])('moveReturnDate to %s leaves the gaps %j', async (returnDate, expectedGaps) => {
+  const inactiveRanges = [{ startDate: '2026-06-11', endDate: '2026-06-19' }];
+  const runtime = await createTestRuntime({ helpers: [{ ...helper, inactiveRanges }] });
+
+  const result = await moveReturnDate(runtime, { helperId: HELPER_ID, returnDate });
+
+  expect(unwrapResult(result).inactiveRanges).toEqual(expectedGaps);
 });

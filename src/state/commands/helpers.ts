@@ -7,7 +7,12 @@ import {
   checkEmploymentDates,
   findColorConflict,
 } from '../../core/helpers/editHelper';
-import { endEmployment, listExcludedRanges, resumeEmployment } from '../../core/helpers/employment';
+import {
+  endEmployment,
+  listExcludedRanges,
+  resumeEmployment,
+  shortenGap,
+} from '../../core/helpers/employment';
 import { getNextColor } from '../../core/helpers/helperColors';
 import { indexHelpers } from '../../core/helpers/helperLists';
 import { getDefaultEffectiveDate } from '../../core/periods/payPeriods';
@@ -103,6 +108,17 @@ export function restoreHelper(
       ? getNextColor(helpers)
       : helper.value.color;
     return commitHelper(runtime, { ...resumeEmployment(helper.value, returnDate), color });
+  });
+}
+
+/** Corrects a return that was recorded as later than `returnDate`. */
+export function moveReturnDate(
+  runtime: Runtime,
+  { helperId, returnDate }: { helperId: string; returnDate: IsoDate },
+): Promise<Result<Helper>> {
+  return runCommand(runtime, async () => {
+    const helper = findHelper(runtime, helperId);
+    return helper.ok ? commitHelper(runtime, shortenGap(helper.value, returnDate)) : helper;
   });
 }
 

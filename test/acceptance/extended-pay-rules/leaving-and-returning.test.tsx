@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressDayCell } from '../../attendanceSteps';
 import { createAdjustment, createEntries, createHelper } from '../../builders';
 import { openEditHelperForm } from '../../helperSteps';
 import { renderApp } from '../../renderApp';
-import { openTab, pickDate, pressButton } from '../../steps';
+import { openTab, pickDate, pressButton, selectOption } from '../../steps';
 
 /** On 30 June. Asha earns 30,000 a month with Sundays off, and was present from 1 to 15 June. */
 async function renderEditForm({ helperFields, adjustments = [] } = {}) {
@@ -71,4 +72,18 @@ test('after a return on 25 June, Sunday 28 June is paid and Sunday 21 June is no
   await pressButton('Restore');
 
   expect(screen.getByTestId('pay-estimate')).toHaveTextContent(/₹16,000.00/);
+});
+
+test('a return recorded as 30 June is corrected by marking 25 June', async () => {
+  await renderEditForm({ helperFields: { archived: true, endDate: '2026-06-15' } });
+  await pressButton('Restore');
+  await pressButton('Restore');
+
+  await pressDayCell('2026-06-25');
+  await pressButton('Move return date');
+  await selectOption('Present');
+  await pressButton('Save');
+
+  // 1 to 15 June, 25 June and Sunday 28 June.
+  expect(screen.getByTestId('pay-estimate')).toHaveTextContent(/₹17,000.00/);
 });

@@ -49,7 +49,7 @@ function SettlementAmounts({ helper, ledger }: { helper: Helper; ledger: Ledger 
           label="Owed to you"
           value={formatAmounts(owedByHelper)}
           valueColor="warning"
-          caption="What their remaining pay does not cover"
+          caption="What their final pay does not cover"
         />
       ) : null}
     </SummaryPanel>
