@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { type ReactNode, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createTestRuntime } from '../../test/createTestRuntime';
@@ -147,6 +147,16 @@ describe('BottomSheet', () => {
       expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
     },
   );
+
+  test('announces its title to screen readers', async () => {
+    await renderComponent(
+      <BottomSheet title="Repayment" onClose={jest.fn()}>
+        {null}
+      </BottomSheet>,
+    );
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Repayment');
+  });
 
   test("Android's back button closes only the top sheet", async () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');

@@ -71,7 +71,7 @@ export function BottomSheet({
   );
 
   return (
-    <Overlay onDismissalRequest={dismissSheet}>
+    <Overlay title={title} onDismissalRequest={dismissSheet}>
       <SheetFrame header={header} onDismiss={() => void dismissSheet()}>
         {layout === 'list' ? (
           <View style={[styles.list, { height: windowHeight * LIST_HEIGHT_RATIO }]}>

@@ -35,7 +35,7 @@ export function Dialog({ title, message, onClose, actions, children }: DialogPro
   }
 
   return (
-    <Overlay onDismissalRequest={dismissDialog}>
+    <Overlay title={title} onDismissalRequest={dismissDialog}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <Animated.View entering={ENTERING_ANIMATION} style={styles.viewport}>
           <PaperDialog

@@ -1,5 +1,12 @@
-import { type ReactElement, type ReactNode, useEffectEvent, useId, useLayoutEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+} from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -7,12 +14,13 @@ import { type OverlayEntry, pushOverlay, useOverlayStack } from './overlayStack'
 import { RepeatedTapGuard } from './RepeatedTapGuard';
 
 interface OverlayProps {
+  title: string;
   onDismissalRequest: OverlayEntry['requestDismissal'];
   children: ReactNode;
 }
 
 /** A full-screen layer above the navigator. Screen readers reach only the top layer. */
-export function Overlay({ onDismissalRequest, children }: OverlayProps): ReactElement {
+export function Overlay({ title, onDismissalRequest, children }: OverlayProps): ReactElement {
   const id = useId();
   const stack = useOverlayStack();
   const isCovered = useStore(stack, ({ overlays }) =>
@@ -25,6 +33,11 @@ export function Overlay({ onDismissalRequest, children }: OverlayProps): ReactEl
     Keyboard.dismiss();
     return pushOverlay(stack, { id, requestDismissal: () => handleDismissalRequest() });
   }, [stack, id]);
+
+  // A Portal is not a native window, so screen readers do not report that it opened.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <Portal>
