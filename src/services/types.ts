@@ -7,9 +7,10 @@ export interface Clock {
   getNow(): Date;
 }
 
+/** Each method calls `listener` on entering that state, and returns the unsubscribe function. */
 export interface AppLifecycle {
-  /** Calls `listener` on each return to the foreground. Returns the unsubscribe function. */
   subscribeToForeground(listener: () => void): () => void;
+  subscribeToBackground(listener: () => void): () => void;
 }
 
 export interface Dialer {

@@ -109,6 +109,16 @@ describe('publishing', () => {
     expect(widgetBridge.lastSnapshot?.date).toBe('2026-07-01');
   });
 
+  test('a change made just before leaving the app is published without a timer', async () => {
+    await startApp();
+
+    void cycleAttendanceStatus(runtime, HELPER_DAY);
+    runtime.services.appLifecycle.enterBackground();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(widgetBridge.lastSnapshot?.helpers).toMatchObject([{ status: 'present' }]);
+  });
+
   test('rapid changes are published once', async () => {
     await startApp();
 

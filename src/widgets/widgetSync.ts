@@ -8,7 +8,7 @@ import type { Runtime } from '../state/runtime';
 import { buildWidgetSnapshot } from './buildWidgetSnapshot';
 import { drainPendingActions } from './pendingActions';
 
-/** Long enough for a tap to be drawn and stored first, and shorter than leaving the app takes. */
+/** Long enough for a tap to be drawn and stored first. */
 const DEBOUNCE_DELAY_MS = 200;
 
 /**
@@ -45,7 +45,7 @@ async function prepareSnapshot(runtime: Runtime): Promise<Result<WidgetSnapshot 
  * `loadApp`, so that pending taps are queued before any command of the user.
  */
 export function startWidgetSync(runtime: Runtime): () => void {
-  const { services, dataStore, dateStore, startupStore } = runtime;
+  const { services, queue, dataStore, dateStore, startupStore } = runtime;
   let syncedData = dataStore.getState();
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -55,16 +55,22 @@ export function startWidgetSync(runtime: Runtime): () => void {
     void syncWidgets(runtime);
   }
 
+  function enqueueSyncIfChanged(): void {
+    if (hasSnapshotInputChanged(dataStore.getState(), syncedData)) enqueueSync();
+  }
+
   // Compared after the delay: a failed drain rolls its change back, and must not retry in a loop.
   function scheduleSync(): void {
     clearTimeout(debounceTimer);
-    debounceTimer = setTimeout(() => {
-      if (hasSnapshotInputChanged(dataStore.getState(), syncedData)) enqueueSync();
-    }, DEBOUNCE_DELAY_MS);
+    debounceTimer = setTimeout(enqueueSyncIfChanged, DEBOUNCE_DELAY_MS);
   }
 
   const unsubscribeFunctions = [
     services.appLifecycle.subscribeToForeground(enqueueSync),
+    // Android pauses timers in the background, so `debounceTimer` would not fire there.
+    services.appLifecycle.subscribeToBackground(() => {
+      void queue.waitUntilIdle().then(enqueueSyncIfChanged);
+    }),
     startupStore.subscribe(({ status }, previous) => {
       if (previous.status === 'failed' && status === 'ready') enqueueSync();
     }),

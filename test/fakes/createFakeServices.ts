@@ -29,16 +29,25 @@ function createFakeClock(currentDate: string) {
   };
 }
 
-function createFakeAppLifecycle() {
+function createFakeEvent() {
   const listeners = new Set<() => void>();
   return {
-    subscribeToForeground(listener: () => void) {
+    addListener(listener: () => void) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    enterForeground() {
-      listeners.forEach((listener) => listener());
-    },
+    emitEvent: () => listeners.forEach((listener) => listener()),
+  };
+}
+
+function createFakeAppLifecycle() {
+  const foregroundEvent = createFakeEvent();
+  const backgroundEvent = createFakeEvent();
+  return {
+    subscribeToForeground: foregroundEvent.addListener,
+    subscribeToBackground: backgroundEvent.addListener,
+    enterForeground: foregroundEvent.emitEvent,
+    enterBackground: backgroundEvent.emitEvent,
   };
 }
 
