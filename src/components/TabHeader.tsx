@@ -19,6 +19,8 @@ export function TabHeader({ title, subtitle, trailing }: TabHeaderProps): ReactE
         <Text
           variant="display"
           accessibilityRole="header"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={FIXED_BOX_MAX_FONT_SCALE}
         >
           {title}

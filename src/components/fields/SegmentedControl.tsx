@@ -44,7 +44,11 @@ export function SegmentedControl<Value extends OptionValue>({
                 variant="label"
                 color={isSelected ? 'primary' : 'text'}
                 align="center"
+                // At most one line per word, so a word that is too wide shrinks instead of breaking.
+                numberOfLines={option.label.split(' ').length}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={FIXED_BOX_MAX_FONT_SCALE}
+                style={styles.label}
               >
                 {option.label}
               </Text>
@@ -67,4 +71,6 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.border,
   },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: SHADOW.card },
+  // A fixed line height does not shrink with the font, so iOS might never find a size that fits.
+  label: { lineHeight: undefined },
 }));
