@@ -1,6 +1,11 @@
-import { shiftDate } from '../dates/calendar';
+import { getLocalDate, shiftDate } from '../dates/calendar';
 import { containsDate, getMinDate, intersectRanges, subtractRanges } from '../dates/ranges';
 import { type DateRange, type Helper, type IsoDate, MAX_DATE } from '../schema';
+
+/** Returns the date on which the helper was added to the app, which can be long after `startDate`. */
+export function getCreationDate(helper: Helper): IsoDate {
+  return getLocalDate(new Date(helper.createdAt));
+}
 
 export function findGapOnDate(helper: Helper, date: IsoDate): DateRange | undefined {
   return helper.inactiveRanges.find((range) => containsDate(range, date));

@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from '../collections';
-import { doPeriodsOverlap, getMaxDate, getPeriodRange } from '../dates/ranges';
+import { doPeriodsOverlap, getMaxDate, getMinDate, getPeriodRange } from '../dates/ranges';
+import { getCreationDate } from '../helpers/employment';
 import { memoizeByIdentity } from '../memoize';
 import { rescaleAmount } from '../money/rescaleAmount';
 import type { Helper, Ledger, MinorUnits, Payment, SalaryRecordSummary } from '../schema';
@@ -83,12 +84,17 @@ export function assignKeptPayments(
   newRecord: SalaryRecordSummary,
 ): Payment[] {
   const keptPayments = new Set(listUnassignedPayments(ledger));
+  // A payment's first day stays without a record if it is before the start date, which can have
+  // moved, or before the helper was added, where a close leaves out the unmarked days.
+  const minPeriodStart = getMaxDate(
+    helper.startDate,
+    getMinDate(newRecord.periodStart, getCreationDate(helper)),
+  );
   return ledger.payments.map((payment) => {
     if (!keptPayments.has(payment) || !doPeriodsOverlap(payment, newRecord)) return payment;
     return {
       ...payment,
-      // The start date can have moved past the payment's first day while the period was open.
-      periodStart: getMaxDate(payment.periodStart, helper.startDate),
+      periodStart: getMaxDate(payment.periodStart, minPeriodStart),
       amount: rescaleAmount(payment.amount, payment.currency, newRecord.currency),
       currency: newRecord.currency,
     };

@@ -1,15 +1,11 @@
 // Two kinds of open period are owed only if they have attendance: those from before the helper was
 // added to the app, which were paid elsewhere, and days of daily pay between two closed periods.
 import { type AttendanceDays, listHelperEntries } from '../attendance/attendanceDay';
-import { getLocalDate } from '../dates/calendar';
 import { getMinDate } from '../dates/ranges';
+import { getCreationDate } from '../helpers/employment';
 import type { DateRange, Helper, IsoDate } from '../schema';
 import type { ClosedRanges } from './closedRanges';
 import { getDateAfterLastClose, isDailyPeriod } from './payPeriods';
-
-function getCreationDate(helper: Helper): IsoDate {
-  return getLocalDate(new Date(helper.createdAt));
-}
 
 function isDailyGap(helper: Helper, period: DateRange, closedRanges: ClosedRanges): boolean {
   return (

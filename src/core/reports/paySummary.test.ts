@@ -2,6 +2,7 @@ import {
   createAdjustment,
   createEntries,
   createHelper,
+  createPayment,
   HELPER_ID,
   JUNE,
   unwrapResult,
@@ -73,4 +74,12 @@ test('what every open period together cannot cover is carried', async () => {
   });
 
   expect(summary).toMatchObject({ carriedDeductions: 500_00, carriedAdvances: 200_00 });
+});
+
+test('a payment kept across a currency change is paid ahead in the new currency', async () => {
+  const summary = await summarizeJune({
+    payments: [createPayment({ currency: 'JPY', amount: 500 })],
+  });
+
+  expect(summary.dueAmounts).toEqual([{ currency: 'INR', amount: -500_00 }]);
 });

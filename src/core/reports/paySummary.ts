@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { sumBy, upsertById } from '../collections';
 import { compareDates, containsDate, subtractRanges } from '../dates/ranges';
 import { calculateBalances, type CurrencyAmount } from '../ledger/balances';
 import type { DateRange, IsoDate, Ledger, MinorUnits } from '../schema';
@@ -58,7 +58,14 @@ export function summarizePay(
     (item) => item !== currentItem && needsClose(item, duePeriods),
   );
   const salaries = openItems.map((item) => item.breakdown);
-  const { dueAmounts, advanceBalance, deductionBalance, bonusBalance } = calculateBalances(ledger);
+  // An open item holds its kept payments in the currency in which they will count.
+  const payments = openItems
+    .flatMap((item) => item.paymentStatus.payments)
+    .reduce(upsertById, ledger.payments);
+  const { dueAmounts, advanceBalance, deductionBalance, bonusBalance } = calculateBalances({
+    ...ledger,
+    payments,
+  });
   return {
     currentItem,
     earlierItems,

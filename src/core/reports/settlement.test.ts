@@ -15,7 +15,10 @@ function calculateInRupees(records, openSalaries = []) {
     salaryRecords: [],
     ...records,
   };
-  const openItems = openSalaries.map((totals) => ({ breakdown: createSalaryRecord(totals) }));
+  const openItems = openSalaries.map((totals) => ({
+    paymentStatus: { payments: [] },
+    breakdown: createSalaryRecord(totals),
+  }));
   return calculateSettlement(summarizePay(ledger, openItems, [], '2026-06-30'), 'INR');
 }
 

@@ -12,10 +12,10 @@ import { recordPayment } from './payments';
 const PAY_LATER = { amount: 0 };
 
 /** 300.00 a day: 9,000.00 for 1–30 July, and 3,000.00 for August. */
-function createRuntime() {
+function createRuntime(helperFields = {}) {
   return createTestRuntime({
     currentDate: '2026-09-01',
-    helpers: [createHelper({ rate: 300_00 })],
+    helpers: [createHelper({ rate: 300_00, ...helperFields })],
     attendanceEntries: [
       ...createEntries('present', '2026-07-01', '2026-07-30'),
       ...createEntries('present', '2026-08-01', '2026-08-10'),
@@ -117,6 +117,15 @@ describe('a kept payment of 9,000', () => {
     await closeJuly(runtime);
     await closeDates(runtime, '2026-08-01', '2026-08-31');
     expect(getLedger(runtime).payments.map(({ amount }) => amount)).toEqual([9000_00, 2700_00]);
+  });
+
+  test('belongs to a record that leaves out the days before the helper was added', async () => {
+    const runtime = await createRuntime({ createdAt: new Date('2026-07-01T10:00').toISOString() });
+    await reopenRecord(runtime, await closeDates(runtime, '2026-06-01', '2026-07-31'), {
+      keepPayments: true,
+    });
+    const record = await closeJuly(runtime);
+    expect(getPaymentStatus(getLedger(runtime), record.id).paidAmount).toBe(9000_00);
   });
 
   test("takes the next record's currency at face value", async () => {
