@@ -23,6 +23,7 @@ export function createRichDataset() {
         name: 'Meena',
         archived: true,
         endDate: '2026-06-10',
+        inactiveRanges: [{ startDate: '2026-06-03', endDate: '2026-06-05' }],
       }),
     ],
     attendanceEntries: [

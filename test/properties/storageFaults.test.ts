@@ -27,6 +27,7 @@ import { confirmExport } from '../../src/state/commands/exportBackup';
 import {
   archiveHelper,
   deleteHelper,
+  moveReturnDate,
   moveStartDate,
   restoreHelper,
   saveHelper,
@@ -90,6 +91,8 @@ const COMMANDS: Record<string, (runtime: TestRuntime) => Promise<Result<unknown>
   archiveHelper: (runtime) => archiveHelper(runtime, { helperId, lastWorkingDay: date }),
   restoreHelper: (runtime) =>
     restoreHelper(runtime, { helperId: ARCHIVED_HELPER_ID, returnDate: '2026-06-20' }),
+  moveReturnDate: (runtime) =>
+    moveReturnDate(runtime, { helperId: ARCHIVED_HELPER_ID, returnDate: date }),
   deleteHelper: (runtime) => deleteHelper(runtime, helperId),
   saveAdjustment: (runtime) => saveAdjustment(runtime, createAdjustment({ kind: 'deduction' })),
   deleteAdjustment: (runtime) => deleteAdjustment(runtime, { helperId, adjustmentId: 'bonus-1' }),
