@@ -32,7 +32,11 @@ export function EarlierPeriodsBanner({
   const { helper, period } = firstPeriod;
   const periodText = formatDateRange(period);
   const hasSeveralPeriods = otherPeriods.length > 0;
-  const adjustmentsText = items.some((item) => item.breakdown.appliedAdjustments.length > 0)
+  const helperIds = new Set(earlierPeriods.map((earlierPeriod) => earlierPeriod.helper.id));
+  const hasAdjustments = items.some(
+    (item) => helperIds.has(item.helper.id) && item.breakdown.appliedAdjustments.length > 0,
+  );
+  const adjustmentsText = hasAdjustments
     ? ' Close it first, or its advances, bonuses and deductions count here instead.'
     : '';
   return (
