@@ -40,7 +40,7 @@ export async function addInstalmentAdvance(
   instalmentText: string,
 ) {
   await openHelperDetail(name);
-  await pressButton('Add advance');
+  await pressButton('Add adjustment');
   await typeInField('Amount', amountText);
   await selectOption('In instalments');
   await typeInField(/^Instalment each/, instalmentText);
