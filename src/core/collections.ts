@@ -22,6 +22,11 @@ export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][
   return chunks;
 }
 
+/** A stable partition: the items that satisfy `isMatch`, then the others. */
+export function moveMatchesToFront<T>(items: readonly T[], isMatch: (item: T) => boolean): T[] {
+  return [...items.filter(isMatch), ...items.filter((item) => !isMatch(item))];
+}
+
 /** Returns `items` with the item that has `newItem.id` replaced, or with `newItem` appended. */
 export function upsertById<T extends { id: string }>(items: readonly T[], newItem: T): T[] {
   return items.some((item) => item.id === newItem.id)

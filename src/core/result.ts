@@ -1,11 +1,11 @@
 import type { AppError } from './errors';
 
-export interface Success<T> {
+interface Success<T> {
   ok: true;
   value: T;
 }
 
-export interface Failure {
+interface Failure {
   ok: false;
   error: AppError;
 }

@@ -26,7 +26,7 @@ export function applyChanges(data: AppData, changes: ChangeSet): AppData {
 }
 
 /**
- * Shows `changes` at once, stores them in one atomic write and rolls back if that fails.
+ * Applies `changes` optimistically, stores them in one atomic write and rolls back if that fails.
  * Call it only from a task of the command queue.
  */
 export async function commitChanges(runtime: Runtime, changes: ChangeSet): Promise<Result> {

@@ -6,7 +6,7 @@ import { applyChanges } from './commitChanges';
 import { runQuery } from './runCommand';
 import type { Runtime } from './runtime';
 
-export interface SalaryRecordReference {
+interface SalaryRecordReference {
   id: string;
   helperId: string;
 }

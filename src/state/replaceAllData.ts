@@ -1,13 +1,13 @@
 import { createAppData, type PendingActions } from '../core/appData';
 import { createAttendanceDay } from '../core/attendance/attendanceDay';
 import { type Result, SUCCESS } from '../core/result';
-import { type Dataset, pendingActionSchema } from '../core/schema';
+import { type Dataset, parsePendingActions } from '../core/schema';
 import type { ProgressListener } from '../storage/repository';
 import { applyChanges } from './commitChanges';
 import { refreshCurrentDate } from './currentDate';
 import type { Runtime } from './runtime';
 
-export interface ReplaceAllOptions {
+interface ReplaceAllOptions {
   /** True for a currency change. Import and erase discard the widget's pending taps. */
   keepPendingActions?: boolean;
   onProgress?: ProgressListener;
@@ -45,8 +45,5 @@ export async function replaceAllData(
 /** Lists the taps that the widget still holds as applied, so they never reach the new data. */
 async function discardPendingActions({ services }: Runtime): Promise<PendingActions> {
   const items = await services.widgetBridge.readPendingActions().catch(() => []);
-  return {
-    actions: [],
-    appliedActionIds: items.flatMap((item) => pendingActionSchema.safeParse(item).data?.id ?? []),
-  };
+  return { actions: [], appliedActionIds: parsePendingActions(items).map(({ id }) => id) };
 }

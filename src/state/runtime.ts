@@ -17,7 +17,7 @@ import type { ToastState } from './toast';
 export type StartupState =
   { status: 'loading' | 'ready'; error: null } | { status: 'failed'; error: AppError };
 
-export interface DateState {
+interface DateState {
   currentDate: IsoDate;
   /** The date that the Today screen shows. */
   selectedDate: IsoDate;

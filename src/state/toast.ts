@@ -8,7 +8,7 @@ export interface ToastInput {
   action?: { label: string; onPress: () => void };
 }
 
-export interface Toast extends ToastInput {
+interface Toast extends ToastInput {
   id: number;
 }
 

@@ -40,7 +40,7 @@ export async function listDeletedHelperSteps(connection: Connection): Promise<St
 async function deleteLedgers(connection: Connection, helperIds: readonly string[]): Promise<void> {
   const { store, generation } = connection;
   const recordIds = listSalaryRecordIds(await readLedgers(connection, helperIds));
-  // The records go first: a ledger is the only index of its records.
+  // The records are removed first, because a ledger is the only index of its records.
   await removeKeys(store, [
     ...recordIds.map((id) => getItemKey(generation, 'salaryRecord', id)),
     ...helperIds.map((id) => getItemKey(generation, 'ledger', id)),

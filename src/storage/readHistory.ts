@@ -60,7 +60,7 @@ async function readItems<T>(
 }
 
 /** Returns one value per date, without the data of deleted helpers. */
-export async function readStoredDays(
+async function readStoredDays(
   connection: Connection,
   dates: readonly IsoDate[],
 ): Promise<StoredAttendanceDay[]> {

@@ -30,7 +30,7 @@ import {
   tryParseValue,
 } from './storedValues';
 
-/** An invalid helper becomes null, so that it does not take the others with it. */
+/** An invalid helper parses as null, so that the valid helpers are still read. */
 const recoverableHelpersSchema = storedHelpersSchema.extend({
   helpers: z.array(helperSchema.nullable().catch(null)),
 });
@@ -76,8 +76,9 @@ export async function readRecoverableDataset(
   const keys = await listKeys(store);
   const metadata = await tryReadValue(store, METADATA_KEY, metadataSchema);
   const generation =
-    keys.map(getKeyGeneration).find((candidate) => candidate === metadata?.generation) ??
-    findCompleteGeneration(keys);
+    metadata && keys.map(getKeyGeneration).includes(metadata.generation)
+      ? metadata.generation
+      : findCompleteGeneration(keys);
 
   async function readValidItems<T>(
     name: CollectionName,
@@ -95,13 +96,14 @@ export async function readRecoverableDataset(
   const settings = await tryReadValue(store, getRootKey(generation, 'settings'), settingsSchema);
   const helpersKey = getRootKey(generation, 'helpers');
   const storedHelpers = await tryReadValue(store, helpersKey, recoverableHelpersSchema);
+  // An unreadable list counts as one unreadable helper.
   const { helpers, deletedHelperIds } = storedHelpers ?? { helpers: [null], deletedHelperIds: [] };
   const days = await readValidItems('attendance', storedAttendanceDaySchema);
   const ledgers = await readValidItems('ledger', ledgerSchema);
   const records = await readValidItems('salaryRecord', salaryRecordSchema);
 
   const deletedIds = new Set<string>(deletedHelperIds);
-  const keptLedgers = ledgers.values.filter((ledger) => !deletedIds.has(ledger.helperId));
+  const undeletedLedgers = ledgers.values.filter((ledger) => !deletedIds.has(ledger.helperId));
   const salaryRecords = records.values.filter((record) => !deletedIds.has(record.helperId));
   const salaryRecordIds = new Set(salaryRecords.map(({ id }) => id));
   return {
@@ -110,7 +112,7 @@ export async function readRecoverableDataset(
       helpers: helpers.filter((helper) => helper !== null),
       ...flattenHistory(
         days.values.map((day) => excludeHelpers(day, deletedHelperIds)),
-        keptLedgers,
+        undeletedLedgers,
       ),
       salaryRecords,
     },
@@ -119,7 +121,7 @@ export async function readRecoverableDataset(
       helperCount: helpers.filter((helper) => helper === null).length,
       attendanceDates: days.invalidIds,
       ledgerHelperIds: ledgers.invalidIds.filter((helperId) => !deletedIds.has(helperId)),
-      salaryRecords: keptLedgers
+      salaryRecords: undeletedLedgers
         .flatMap((ledger) => ledger.salaryRecords)
         .filter(({ id }) => !salaryRecordIds.has(id)),
     },

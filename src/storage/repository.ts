@@ -32,7 +32,7 @@ export interface ReplaceOptions {
 }
 
 /** The stored values that are missing or invalid, and were left out. */
-export interface UnreadableData {
+interface UnreadableData {
   includesSettings: boolean;
   /** 1 when the whole list is unreadable, however many helpers it held. */
   helperCount: number;

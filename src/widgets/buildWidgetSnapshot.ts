@@ -1,5 +1,6 @@
 import type { AppData } from '../core/appData';
 import { getDayStatus } from '../core/attendance/attendanceDay';
+import { moveMatchesToFront } from '../core/collections';
 import { isEmployedOn } from '../core/helpers/employment';
 import { listActiveHelpers, sortHelpersByName } from '../core/helpers/helperLists';
 import { memoizeByIdentity } from '../core/memoize';
@@ -9,10 +10,7 @@ import type { Helper, IsoDate, WidgetSnapshot } from '../core/schema';
 /** Sorts by name, with pinned helpers first. Memoised: comparing names is slow on Android. */
 const listWidgetHelpers = memoizeByIdentity((helpers: readonly Helper[]): Helper[] => {
   const activeHelpers = sortHelpersByName(listActiveHelpers(helpers));
-  return [
-    ...activeHelpers.filter((helper) => helper.pinnedToWidget),
-    ...activeHelpers.filter((helper) => !helper.pinnedToWidget),
-  ];
+  return moveMatchesToFront(activeHelpers, (helper) => helper.pinnedToWidget);
 });
 
 /** The attendance of `date` must be loaded in `data`. */

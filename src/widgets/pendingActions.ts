@@ -3,7 +3,7 @@ import { findDayLock } from '../core/attendance/attendanceRules';
 import { getLocalDate } from '../core/dates/calendar';
 import { indexHelpers } from '../core/helpers/helperLists';
 import { type Result, SUCCESS } from '../core/result';
-import { type IsoDate, type PendingAction, pendingActionSchema } from '../core/schema';
+import { type IsoDate, parsePendingActions, type PendingAction } from '../core/schema';
 import { commitAttendanceEdits } from '../state/commands/attendance';
 import { commitChanges } from '../state/commitChanges';
 import { readMissingData } from '../state/loadData';
@@ -39,7 +39,7 @@ export function appendPendingAction(
  */
 export async function drainPendingActions(runtime: Runtime): Promise<Result> {
   const items = await runtime.services.widgetBridge.readPendingActions();
-  const bridgeActions = items.flatMap((item) => pendingActionSchema.safeParse(item).data ?? []);
+  const bridgeActions = parsePendingActions(items);
   const { actions: storedActions, appliedActionIds } = runtime.dataStore.getState().pendingActions;
   const actions = [...storedActions, ...bridgeActions].filter(
     ({ id }) => !appliedActionIds.includes(id),

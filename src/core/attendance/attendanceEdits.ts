@@ -1,3 +1,4 @@
+import { getLoadedValue } from '../appData';
 import { groupBy } from '../collections';
 import type { DayStatus, IsoDate } from '../schema';
 import { type AttendanceDay, type AttendanceDays, getDayNote } from './attendanceDay';
@@ -26,11 +27,7 @@ export function applyAttendanceEdits(
 ): AttendanceDay[] {
   return Array.from(
     groupBy(edits, (edit) => edit.date),
-    ([date, dayEdits]) => {
-      const day = attendanceDays.get(date);
-      if (!day) throw new Error(`attendanceDays must contain the edited date ${date}`);
-      return applyDayEdits(day, dayEdits, context);
-    },
+    ([date, dayEdits]) => applyDayEdits(getLoadedValue(attendanceDays, date), dayEdits, context),
   );
 }
 

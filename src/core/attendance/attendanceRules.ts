@@ -20,7 +20,7 @@ const NEXT_STATUS: Record<DayStatus, DayStatus> = {
   holiday: 'unmarked',
 };
 
-export interface DayLockContext {
+interface DayLockContext {
   closedRanges: ClosedRanges;
   currentDate: IsoDate;
 }

@@ -1,7 +1,7 @@
 import { getLocalDate, shiftDate } from '../dates/calendar';
 import type { Helper, IsoDate, Settings } from '../schema';
 
-export const BACKUP_REMINDER_DAY_COUNT = 30;
+const BACKUP_REMINDER_DAY_COUNT = 30;
 
 /** True once data has gone 30 days without an export or a dismissal of the reminder. */
 export function isBackupReminderDue(

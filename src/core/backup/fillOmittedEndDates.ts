@@ -8,7 +8,7 @@ function lacksEndDate(helper: Helper): boolean {
 
 /**
  * Ends the employment of an archived helper without an `endDate` on their last marked or closed
- * day. Otherwise their unmarked weekly offs would keep earning pay.
+ * day. Otherwise every later weekly off would be payable.
  */
 export function fillOmittedEndDates({
   helpers,

@@ -2,7 +2,7 @@ import { sumBy } from '../collections';
 import { buildAdjustmentLine } from '../salary/salaryLines';
 import type { AdjustmentKind, MinorUnits, SalaryRecord } from '../schema';
 
-/** Adds a line per adjustment total to a record whose lines end at `gross`, so they reach `net`. */
+/** When `record.lines` sum to `gross`, adds one line per adjustment total so they sum to `net`. */
 export function fillOmittedLines(record: SalaryRecord): SalaryRecord {
   const linesTotal = sumBy(record.lines, ({ total }) => total);
   if (linesTotal === record.net || linesTotal !== record.gross) return record;

@@ -5,9 +5,9 @@ import type { Adjustment, Dataset } from '../schema';
 import type { BackupError, RecordReference } from './backupErrors';
 import { createRecordReference } from './recordReference';
 
-type Collection = Exclude<keyof Dataset, 'settings'>;
+type CollectionName = Exclude<keyof Dataset, 'settings'>;
 
-function findRecord<C extends Collection>(
+function findRecord<C extends CollectionName>(
   dataset: Dataset,
   collections: readonly C[],
   isMatch: (record: Dataset[C][number]) => boolean,
@@ -20,7 +20,7 @@ function findRecord<C extends Collection>(
 }
 
 /** Finds the first record whose key an earlier record of `collections` already has. */
-function findDuplicateRecord<C extends Collection>(
+function findDuplicateRecord<C extends CollectionName>(
   dataset: Dataset,
   collections: readonly C[],
   getKey: (record: Dataset[C][number]) => string,

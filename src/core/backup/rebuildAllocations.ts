@@ -54,8 +54,10 @@ export function rebuildAllocations(
   const totalsByHelperId = groupBy(recordTotals, ({ record }) => record.helperId);
 
   const allocationsByAdjustment = new Map<Adjustment, Allocation[]>();
-  const oldestFirst = [...adjustments].sort((left, right) => compareDates(left.date, right.date));
-  for (const adjustment of oldestFirst) {
+  const sortedAdjustments = [...adjustments].sort((left, right) =>
+    compareDates(left.date, right.date),
+  );
+  for (const adjustment of sortedAdjustments) {
     const helperTotals = totalsByHelperId.get(adjustment.helperId) ?? [];
     allocationsByAdjustment.set(adjustment, takeAllocations(adjustment, helperTotals));
   }

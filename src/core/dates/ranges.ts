@@ -49,12 +49,12 @@ export function subtractRanges(
 ): DateRange[] {
   const parts: DateRange[] = [];
   let startDate = range.startDate;
-  for (const excluded of excludedRanges) {
-    if (excluded.endDate < startDate || excluded.startDate > range.endDate) continue;
-    if (startDate < excluded.startDate) {
-      parts.push({ startDate, endDate: shiftDate(excluded.startDate, -1) });
+  for (const excludedRange of excludedRanges) {
+    if (excludedRange.endDate < startDate || excludedRange.startDate > range.endDate) continue;
+    if (startDate < excludedRange.startDate) {
+      parts.push({ startDate, endDate: shiftDate(excludedRange.startDate, -1) });
     }
-    startDate = shiftDate(excluded.endDate, 1);
+    startDate = shiftDate(excludedRange.endDate, 1);
   }
   if (startDate <= range.endDate) parts.push({ startDate, endDate: range.endDate });
   return parts;
@@ -64,9 +64,9 @@ export function subtractRanges(
 export function mergeAdjacentRanges(ranges: readonly DateRange[]): DateRange[] {
   const mergedRanges: DateRange[] = [];
   for (const range of ranges) {
-    const previous = mergedRanges.at(-1);
-    if (previous && shiftDate(previous.endDate, 1) === range.startDate) {
-      previous.endDate = range.endDate;
+    const previousRange = mergedRanges.at(-1);
+    if (previousRange && shiftDate(previousRange.endDate, 1) === range.startDate) {
+      previousRange.endDate = range.endDate;
     } else {
       mergedRanges.push({ ...range });
     }

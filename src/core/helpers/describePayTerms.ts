@@ -3,8 +3,9 @@ import type { DeviceLocale } from '../locale';
 import { formatDecimal, formatMoney } from '../money/formatMoney';
 import type { PayTerms, PayType } from '../schema';
 import { formatCount } from '../text';
+import { extractPayTerms } from './payTerms';
 
-export interface PayTermDescription {
+interface PayTermDescription {
   label: string;
   value: string;
 }
@@ -37,8 +38,9 @@ function describeSundayPay(terms: PayTerms, currency: string, locale: DeviceLoca
   }
 }
 
-function describePaidLeave({ payType, paidLeavePerMonth }: PayTerms): string {
-  if (payType === 'daily' || paidLeavePerMonth === 0) return 'None';
+function describePaidLeave(terms: PayTerms): string {
+  const { paidLeavePerMonth } = extractPayTerms(terms);
+  if (paidLeavePerMonth === 0) return 'None';
   return `${formatCount(paidLeavePerMonth, 'day')} a month`;
 }
 
@@ -48,7 +50,7 @@ export function listPayTermDescriptions(
   currency: string,
   locale: DeviceLocale,
 ): PayTermDescription[] {
-  const weeklyOffName = WEEKDAY_NAMES.find((_name, weekday) => weekday === terms.weeklyOff);
+  const weeklyOffName = terms.weeklyOff === null ? null : WEEKDAY_NAMES[terms.weeklyOff];
   return [
     { label: 'Pay', value: describeRate(terms, currency, locale) },
     { label: 'Weekly off', value: weeklyOffName ?? 'None' },

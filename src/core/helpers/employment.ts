@@ -19,7 +19,7 @@ export function isEmployedOn(helper: Helper, date: IsoDate): boolean {
   );
 }
 
-/** Runs to `endDate` or `currentDate`, whichever is earlier. Inverted before the start date. */
+/** Ends at the earlier of `endDate` and `currentDate`. Empty while `startDate` is in the future. */
 export function getEmploymentRange(helper: Helper, currentDate: IsoDate): DateRange {
   return {
     startDate: helper.startDate,
@@ -69,14 +69,14 @@ export function shortenGap(helper: Helper, returnDate: IsoDate): Helper {
 }
 
 /** Lists the ranges that a later start date or an earlier end date removes from the employment. */
-export function listExcludedRanges(previous: Helper, { startDate, endDate }: Helper): DateRange[] {
-  const previousEndDate = previous.endDate ?? MAX_DATE;
+export function listExcludedRanges(oldHelper: Helper, { startDate, endDate }: Helper): DateRange[] {
+  const oldEndDate = oldHelper.endDate ?? MAX_DATE;
   const ranges: DateRange[] = [];
-  if (startDate > previous.startDate) {
-    ranges.push({ startDate: previous.startDate, endDate: shiftDate(startDate, -1) });
+  if (startDate > oldHelper.startDate) {
+    ranges.push({ startDate: oldHelper.startDate, endDate: shiftDate(startDate, -1) });
   }
-  if (endDate !== null && endDate < previousEndDate) {
-    ranges.push({ startDate: shiftDate(endDate, 1), endDate: previousEndDate });
+  if (endDate !== null && endDate < oldEndDate) {
+    ranges.push({ startDate: shiftDate(endDate, 1), endDate: oldEndDate });
   }
   return ranges;
 }

@@ -6,7 +6,13 @@ import { formatAmountInput, formatDecimal } from '../money/formatMoney';
 import { parseAmount } from '../money/parseAmount';
 import { parseDecimal } from '../money/parseDecimal';
 import type { Result } from '../result';
-import { type Helper, type HelperInput, helperInputSchema, type IsoDate } from '../schema';
+import {
+  type Helper,
+  type HelperInput,
+  helperInputSchema,
+  type IsoDate,
+  UNLIMITED_RECOVERY_PERCENT,
+} from '../schema';
 import { getNextColor } from './helperColors';
 import { normalizePhone } from './normalizePhone';
 
@@ -17,7 +23,6 @@ const SUNDAY_PREMIUM_FIELDS = {
   fixedExtra: 'sundayExtra',
 } as const;
 const DEFAULT_SUNDAY_MULTIPLIER = 1.5;
-const UNLIMITED_RECOVERY_PERCENT = 100;
 
 export type HelperTextFieldName =
   | 'name'
@@ -35,7 +40,7 @@ export type HelperTextFieldName =
 export type HelperFormValues = Omit<HelperInput, HelperTextFieldName | 'sundayPremiumValue'> &
   Record<HelperTextFieldName, string>;
 
-/** Under daily pay with no weekly off, a name and a rate alone give the right salary. */
+/** With daily pay and no weekly off as defaults, `name` and `rate` alone give a correct salary. */
 export function createNewHelperValues(
   id: string,
   helpers: readonly Helper[],

@@ -3,7 +3,7 @@ import { memoizeByIdentity } from '../memoize';
 import type { Helper } from '../schema';
 import { getSearchKey } from '../text';
 
-export interface LocationGroup {
+interface LocationGroup {
   /** The location's search key; empty for helpers without a location. */
   key: string;
   /** The spelling of the group's first helper. */

@@ -1,8 +1,8 @@
 import { normalizeNumberText } from '../money/normalizeNumberText';
 
-const FORMATTING = /^tel:|[ ().[\]-]/gi;
+const FORMATTING_PATTERN = /^tel:|[ ().[\]-]/gi;
 
 /** Removes the formatting of a typed or pasted number. Other characters stay for validation. */
 export function normalizePhone(text: string): string {
-  return normalizeNumberText(text.normalize('NFKC')).replace(FORMATTING, '');
+  return normalizeNumberText(text.normalize('NFKC')).replace(FORMATTING_PATTERN, '');
 }

@@ -40,7 +40,7 @@ export function changePayTerms(helper: Helper, terms: PayTerms, effectiveDate: I
 
   const endDate = shiftDate(effectiveDate, -1);
   const precedingTerms = getPayTermsOn(helper, endDate);
-  const previousPayTerms = helper.previousPayTerms.filter((earlier) => earlier.endDate < endDate);
+  const previousPayTerms = helper.previousPayTerms.filter((oldTerms) => oldTerms.endDate < endDate);
   if (!arePayTermsEqual(precedingTerms, terms)) {
     previousPayTerms.push({ ...extractPayTerms(precedingTerms), endDate });
   }

@@ -9,7 +9,7 @@ export function getRemainingBalance(adjustment: Adjustment): MinorUnits {
   return adjustment.amount - sumAllocations(adjustment.allocations);
 }
 
-/** The only place that derives `recovered` and `state`. */
+/** Sets `allocations` and derives `recovered` and `state`, which no other function assigns. */
 export function replaceAllocations(
   adjustment: AdjustmentInput,
   allocations: Allocation[],

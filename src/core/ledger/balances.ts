@@ -8,11 +8,10 @@ export interface CurrencyAmount {
   amount: MinorUnits;
 }
 
-/** What is owed either way, apart from the pay of open periods. */
-export interface Balances {
+/** Excludes the pay of open periods. The adjustment balances are in `settings.currency`. */
+interface Balances {
   /** Saved net pay less payments, per currency. Negative means paid ahead; zero is left out. */
   dueAmounts: CurrencyAmount[];
-  /** These three are the open adjustments, in the currency of the settings. */
   advanceBalance: MinorUnits;
   deductionBalance: MinorUnits;
   bonusBalance: MinorUnits;

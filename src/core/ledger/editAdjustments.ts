@@ -35,7 +35,7 @@ function setAdjustment(ledger: Ledger, adjustment: Adjustment): Result<Ledger> {
   return createSuccess({ ...ledger, adjustments: upsertById(ledger.adjustments, adjustment) });
 }
 
-function checkNotInRecord(ledger: Ledger, adjustment: Adjustment | undefined): Result {
+function checkAdjustmentUnused(ledger: Ledger, adjustment: Adjustment | undefined): Result {
   const record = adjustment && findRecordUsingAdjustment(ledger, adjustment);
   if (!record) return SUCCESS;
   const period = getPeriodRange(record);
@@ -52,12 +52,12 @@ function normalizeInput(input: AdjustmentInput): AdjustmentInput {
 export function upsertAdjustment(ledger: Ledger, input: AdjustmentInput): Result<Ledger> {
   const fields = validateInput(adjustmentInputSchema, normalizeInput(input));
   if (!fields.ok) return fields;
-  const existing = findAdjustment(ledger, input.id);
-  const check = checkNotInRecord(ledger, existing);
-  if (!check.ok) return check;
+  const oldAdjustment = findAdjustment(ledger, input.id);
+  const usageCheck = checkAdjustmentUnused(ledger, oldAdjustment);
+  if (!usageCheck.ok) return usageCheck;
 
-  const allocations = existing?.allocations ?? [];
-  const changesRepaidKind = allocations.length > 0 && input.kind !== existing?.kind;
+  const allocations = oldAdjustment?.allocations ?? [];
+  const changesRepaidKind = allocations.length > 0 && input.kind !== oldAdjustment?.kind;
   if (changesRepaidKind || input.amount < sumAllocations(allocations)) {
     return createFailure({ code: 'adjustmentHasRepayments' });
   }
@@ -65,8 +65,8 @@ export function upsertAdjustment(ledger: Ledger, input: AdjustmentInput): Result
 }
 
 export function removeAdjustment(ledger: Ledger, adjustmentId: string): Result<Ledger> {
-  const check = checkNotInRecord(ledger, findAdjustment(ledger, adjustmentId));
-  if (!check.ok) return check;
+  const usageCheck = checkAdjustmentUnused(ledger, findAdjustment(ledger, adjustmentId));
+  if (!usageCheck.ok) return usageCheck;
   const adjustments = ledger.adjustments.filter(({ id }) => id !== adjustmentId);
   return createSuccess({ ...ledger, adjustments });
 }

@@ -14,7 +14,7 @@ export function createEmptyLedger(helperId: string): Ledger {
 }
 
 /** Returns the ledger form of `records`: only the summary fields, in `periodStart` order. */
-export function summarizeRecords(records: readonly SalaryRecordSummary[]): SalaryRecordSummary[] {
+function summarizeRecords(records: readonly SalaryRecordSummary[]): SalaryRecordSummary[] {
   return records
     .map(({ id, helperId, periodStart, periodEnd, currency, net, paidLeaveDates }) => ({
       id,

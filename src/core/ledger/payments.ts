@@ -49,7 +49,8 @@ function calculatePaymentStatuses(ledger: Ledger): Map<string, PaymentStatus> {
       currency: record.currency,
       amount: overpaidAmount,
     })),
-    // Without this, closing a reopened period from its second day on would pay it again.
+    // An unassigned payment that overlaps a record is credit too. Otherwise, closing a reopened
+    // period from its second day on would pay it again.
     ...(paymentsByRecord.get(null) ?? []).filter((payment) =>
       findOverlappingRecord(ledger, getPeriodRange(payment)),
     ),
@@ -68,14 +69,14 @@ function calculatePaymentStatuses(ledger: Ledger): Map<string, PaymentStatus> {
   return statuses;
 }
 
+// Memoised, because a list calls `getPaymentStatus` once per record of the same ledger.
+const getPaymentStatuses = memoizeByIdentity(calculatePaymentStatuses);
+
 export function getPaymentStatus(ledger: Ledger, salaryRecordId: string): PaymentStatus {
   const status = getPaymentStatuses(ledger).get(salaryRecordId);
   if (!status) throw new Error(`ledger has no record with salaryRecordId ${salaryRecordId}`);
   return status;
 }
-
-// A ledger is immutable, and a list asks for the status of each of its records.
-const getPaymentStatuses = memoizeByIdentity(calculatePaymentStatuses);
 
 /** Returns the ledger's payments, with the kept ones that overlap `newRecord` in its currency. */
 export function assignKeptPayments(

@@ -1,20 +1,19 @@
 import { isWeeklyOff } from '../attendance/attendanceRules';
-import { getPayTermsOn } from '../helpers/payTerms';
+import { extractPayTerms, getPayTermsOn } from '../helpers/payTerms';
 import type { DayStatus, Helper, IsoDate } from '../schema';
 import { formatCount } from '../text';
 
-/** Tells the user what `status` pays under the helper's terms on `date`. */
+/** Returns the user-facing text for what `status` pays under the helper's terms on `date`. */
 export function describeStatusPay(status: DayStatus, helper: Helper, date: IsoDate): string {
-  const { payType, paidLeavePerMonth } = getPayTermsOn(helper, date);
+  const { payType, paidLeavePerMonth } = extractPayTerms(getPayTermsOn(helper, date));
   const isPaidWeeklyOff = payType !== 'daily' && isWeeklyOff(helper, date);
-  const hasPaidLeave = payType !== 'daily' && paidLeavePerMonth > 0;
   switch (status) {
     case 'present':
       return 'Paid as a full day.';
     case 'absent':
       return 'Not paid.';
     case 'leave':
-      return hasPaidLeave
+      return paidLeavePerMonth > 0
         ? `Paid for up to ${formatCount(paidLeavePerMonth, 'day')} a month.`
         : 'Not paid: this helper has no paid leave.';
     case 'halfDay':

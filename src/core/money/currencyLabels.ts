@@ -34,8 +34,8 @@ function normalizeLabel(label: string): string {
 export function isCurrencyLabel(label: string, currencyCode: string): boolean {
   const { code, symbol, name } = getCurrency(currencyCode);
   const unitName = name.slice(name.lastIndexOf(' ') + 1);
-  const bareSign = /[$£]/.exec(symbol)?.[0] ?? symbol;
-  return [code, symbol, bareSign, unitName, `${unitName}s`, ...(LOCAL_LABELS[code] ?? [])]
+  const unprefixedSymbol = /[$£]/.exec(symbol)?.[0] ?? symbol;
+  return [code, symbol, unprefixedSymbol, unitName, `${unitName}s`, ...(LOCAL_LABELS[code] ?? [])]
     .map(normalizeLabel)
     .includes(normalizeLabel(label));
 }

@@ -7,7 +7,7 @@ import { normalizeNumberText } from './normalizeNumberText';
 
 type DecimalSeparator = DeviceLocale['decimalSeparator'];
 
-export interface AmountFormat {
+interface AmountFormat {
   currency: string;
   decimalSeparator: DecimalSeparator;
 }

@@ -27,7 +27,7 @@ export interface RoundedAmount extends HelperAmount {
   newAmount: MinorUnits;
 }
 
-export interface CurrencyChangePlan {
+interface CurrencyChangePlan {
   newData: CurrencyDependentData;
   roundedAmounts: RoundedAmount[];
 }

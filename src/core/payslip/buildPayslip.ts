@@ -23,7 +23,7 @@ function buildBalanceRows(
   breakdown: SalaryBreakdown,
   { strings, formatMoney }: PayslipFormatter,
 ): PayslipRow[] {
-  // Such a record did not store its balances, and the schema's default of 0 could be false.
+  // A record without day counts has no stored balances, and the default of 0 can be wrong.
   if (!hasDayCounts(breakdown)) return [];
 
   const { advanceBalance, carriedDeductions, isFinalSettlement } = breakdown;

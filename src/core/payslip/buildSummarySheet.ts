@@ -45,14 +45,15 @@ function formatAmounts(total: CurrencyTotal, locale: DeviceLocale): SummaryAmoun
 
 function buildRow(
   source: PayslipSource,
-  marksOpenPeriod: boolean,
+  shouldLabelOpenPeriod: boolean,
   locale: DeviceLocale,
 ): SummaryRow {
   const { helper, breakdown, currency, paymentStatus } = source;
   const period = formatDateRange(getPeriodRange(breakdown));
   return {
     helperName: helper.name,
-    period: marksOpenPeriod && source.salaryRecordId === null ? `${period} (provisional)` : period,
+    period:
+      shouldLabelOpenPeriod && source.salaryRecordId === null ? `${period} (provisional)` : period,
     payableDays: hasDayCounts(breakdown) ? formatDecimal(breakdown.payableDayCount, locale) : '',
     ...formatAmounts({ currency, net: breakdown.net, dueAmount: paymentStatus.dueAmount }, locale),
   };

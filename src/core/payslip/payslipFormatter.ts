@@ -1,4 +1,4 @@
-import { formatDate, formatDateRange, type DateStyle } from '../dates/formatDate';
+import { formatDate, formatDateRange } from '../dates/formatDate';
 import type { DeviceLocale } from '../locale';
 import { formatDecimal, formatMoney } from '../money/formatMoney';
 import type { DateRange, IsoDate, MinorUnits, PayslipLanguage } from '../schema';
@@ -9,7 +9,7 @@ export interface PayslipFormatter {
   strings: PayslipStrings;
   formatMoney(amount: MinorUnits): string;
   formatDecimal(value: number): string;
-  formatDate(date: IsoDate, style?: DateStyle): string;
+  formatDate(date: IsoDate): string;
   formatDateRange(range: DateRange): string;
 }
 
@@ -23,7 +23,7 @@ export function createPayslipFormatter(
     strings,
     formatMoney: (amount) => formatMoney(amount, currency, locale),
     formatDecimal: (value) => formatDecimal(value, locale),
-    formatDate: (date, style) => formatDate(date, style, strings.dateLocale),
+    formatDate: (date) => formatDate(date, 'dayMonthYear', strings.dateLocale),
     formatDateRange: (range) => formatDateRange(range, strings.dateLocale),
   };
 }

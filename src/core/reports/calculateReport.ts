@@ -51,8 +51,11 @@ export function calculateOpenItems(
   if (!firstPeriod) return [];
   const { currency } = data.settings;
   // Records of the same month share its leave allowance, and those of the same week its instalment.
-  const relevantDate = shiftDate(extendToWholeMonths(firstPeriod).startDate, -DAYS_PER_WEEK);
-  let ledger = trimLedger(getLoadedValue(data.ledgers, helper.id), relevantDate);
+  const earliestRelevantDate = shiftDate(
+    extendToWholeMonths(firstPeriod).startDate,
+    -DAYS_PER_WEEK,
+  );
+  let ledger = trimLedger(getLoadedValue(data.ledgers, helper.id), earliestRelevantDate);
 
   return periods.map((period) => {
     const breakdown = calculatePeriodSalary(data, helper, ledger, period, choices);

@@ -8,14 +8,14 @@ import type { OpenReportItem } from './calculateReport';
 export interface PaySummary {
   /** The open period that runs to today or to the last working day. */
   currentItem: OpenReportItem | null;
-  /** The open periods before it that need closing, oldest first. */
+  /** The open periods before `currentItem` that need closing, oldest first. */
   earlierItems: OpenReportItem[];
-  /** The oldest of the above. */
+  /** The first of `earlierItems`, or `currentItem` when there is none. */
   itemToClose: OpenReportItem | null;
   /** Saved net pay less payments, per currency. Negative means paid ahead. */
   dueAmounts: CurrencyAmount[];
   advanceBalance: MinorUnits;
-  /** These three are what remains after every open period has been closed. */
+  /** Each carried amount is the balance that remains after closing every open period. */
   carriedAdvances: MinorUnits;
   carriedDeductions: MinorUnits;
   carriedBonuses: MinorUnits;

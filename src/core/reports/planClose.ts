@@ -30,7 +30,7 @@ export interface CloseRequest extends RecoveryChoices {
   payment?: ClosePayment;
 }
 
-export interface CloseContext {
+interface CloseContext {
   data: ReportData;
   createId: () => string;
   closedAt: string;

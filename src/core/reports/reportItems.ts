@@ -1,5 +1,5 @@
-import { getPayTermsOn } from '../helpers/payTerms';
-import { getPayPeriod } from '../periods/payPeriods';
+import { getPeriodRange } from '../dates/ranges';
+import { getPayPeriod, isDailyPeriod } from '../periods/payPeriods';
 import type { Helper, IsoDate, WeekStart } from '../schema';
 import type { OpenReportItem, ReportItem } from './calculateReport';
 
@@ -32,6 +32,6 @@ export function isRunningItem(
   { currentDate, weekStart }: { currentDate: IsoDate; weekStart: WeekStart },
 ): boolean {
   const { periodEnd, isFinalSettlement } = breakdown;
-  if (isFinalSettlement || getPayTermsOn(helper, periodEnd).payType === 'daily') return false;
+  if (isFinalSettlement || isDailyPeriod(helper, getPeriodRange(breakdown))) return false;
   return getPayPeriod(helper, periodEnd, weekStart).endDate > currentDate;
 }

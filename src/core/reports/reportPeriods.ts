@@ -39,7 +39,7 @@ function listScopePeriods(helper: Helper, scope: ReportScope, context: PeriodCon
   }
 }
 
-/** Step 1 of selecting a report's periods. It reads no history. */
+/** Lists the input of `selectReportPeriods`. It needs no loaded history. */
 export function listCandidatePeriods(
   helpers: readonly Helper[],
   scope: ReportScope,
@@ -71,7 +71,7 @@ export function listSelectionDates(
   return [...new Set(ranges.flatMap(listDates))];
 }
 
-/** Step 2. A range that the user chose is shown whole; the other scopes drop untracked days. */
+/** Removes the untracked days from `candidates`, except under a `range` scope, which keeps all. */
 export function selectReportPeriods(
   candidates: HelperPeriods[],
   scope: ReportScope,

@@ -3,7 +3,7 @@ import { type CurrencyAmount, sumByCurrency } from '../ledger/balances';
 import type { PaySummary } from './paySummary';
 
 /** One positive total per currency in each direction. */
-export interface Settlement {
+interface Settlement {
   owedToHelper: CurrencyAmount[];
   owedByHelper: CurrencyAmount[];
 }
@@ -12,7 +12,7 @@ function sumPositiveAmounts(amounts: readonly CurrencyAmount[]): CurrencyAmount[
   return sumByCurrency(amounts.filter(({ amount }) => amount > 0));
 }
 
-/** Returns what would be owed either way if every open period were closed now and left unpaid. */
+/** Returns the totals that would be owed if every open period were closed now and left unpaid. */
 export function calculateSettlement(summary: PaySummary, currency: string): Settlement {
   const openItems = [...summary.earlierItems, summary.currentItem];
   const openPay = sumBy(openItems, (item) => item?.breakdown.net ?? 0) + summary.carriedBonuses;

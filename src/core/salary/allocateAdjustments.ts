@@ -42,14 +42,17 @@ export function sumRemainingBalances(items: readonly AppliedAdjustment[]): Minor
 }
 
 /** Returns the adjustments of `kind`, oldest first. Equal dates keep their creation order. */
-export function listByKind(adjustments: readonly Adjustment[], kind: AdjustmentKind): Adjustment[] {
+export function listAdjustmentsByKind(
+  adjustments: readonly Adjustment[],
+  kind: AdjustmentKind,
+): Adjustment[] {
   return adjustments
     .filter((adjustment) => adjustment.kind === kind)
     .sort((left, right) => compareDates(left.date, right.date));
 }
 
 export function allocateBonuses(adjustments: readonly Adjustment[]): AppliedAdjustment[] {
-  return listByKind(adjustments, 'bonus').map((adjustment) => ({
+  return listAdjustmentsByKind(adjustments, 'bonus').map((adjustment) => ({
     adjustment,
     amount: getRemainingBalance(adjustment),
   }));
@@ -60,7 +63,7 @@ export function allocateDeductions(
   availablePay: MinorUnits,
 ): AppliedAdjustment[] {
   let remainingPay = availablePay;
-  return listByKind(adjustments, 'deduction').map((adjustment) => {
+  return listAdjustmentsByKind(adjustments, 'deduction').map((adjustment) => {
     const amount = Math.min(getRemainingBalance(adjustment), remainingPay);
     remainingPay -= amount;
     return { adjustment, amount };
@@ -72,7 +75,7 @@ export function allocateAdvances(
   options: RecoveryOptions,
 ): AdvanceRecovery[] {
   let recoveredAmount = 0;
-  return listByKind(adjustments, 'advance').map((adjustment) => {
+  return listAdjustmentsByKind(adjustments, 'advance').map((adjustment) => {
     const balance = getRemainingBalance(adjustment);
     const remainingPay = options.availablePay - recoveredAmount;
     const maxAmount = Math.min(balance, remainingPay, options.recoveryLimit - recoveredAmount);

@@ -4,15 +4,16 @@ import { clipToEmployment } from '../helpers/employment';
 import { getPayTermsOn } from '../helpers/payTerms';
 import { calculatePercentFloor } from '../money/arithmetic';
 import { getPayPeriod } from '../periods/payPeriods';
-import type {
-  Adjustment,
-  AttendanceEntry,
-  Helper,
-  IsoDate,
-  MinorUnits,
-  SalaryBreakdown,
-  SalaryRecordSummary,
-  WeekStart,
+import {
+  type Adjustment,
+  type AttendanceEntry,
+  type Helper,
+  type IsoDate,
+  type MinorUnits,
+  type SalaryBreakdown,
+  type SalaryRecordSummary,
+  UNLIMITED_RECOVERY_PERCENT,
+  type WeekStart,
 } from '../schema';
 import {
   type AdvanceRecovery,
@@ -20,7 +21,7 @@ import {
   allocateBonuses,
   allocateDeductions,
   type AppliedAdjustment,
-  listByKind,
+  listAdjustmentsByKind,
   type RecoveryChoices,
   sumAppliedAmounts,
   sumRemainingBalances,
@@ -122,7 +123,9 @@ export function calculateSalary(input: SalaryInput): Salary {
     isFinalSettlement,
     appliedAdjustments,
     recoveries,
-    laterAdvances: listByKind(openAdjustments, 'advance').filter((advance) => !isDue(advance)),
+    laterAdvances: listAdjustmentsByKind(openAdjustments, 'advance').filter(
+      (advance) => !isDue(advance),
+    ),
   };
 }
 
@@ -130,9 +133,10 @@ function isOpen(adjustment: Adjustment): boolean {
   return adjustment.state === 'open';
 }
 
-/** At 100 per cent there is no limit, so a bonus can go toward an advance too. */
+/** Without a limit the cap is Infinity, not `gross`, so that a bonus also repays an advance. */
 function getRecoveryLimit({ recoveryLimitPercent }: Helper, gross: MinorUnits): number {
-  return recoveryLimitPercent < 100 ? calculatePercentFloor(gross, recoveryLimitPercent) : Infinity;
+  if (recoveryLimitPercent === UNLIMITED_RECOVERY_PERCENT) return Infinity;
+  return calculatePercentFloor(gross, recoveryLimitPercent);
 }
 
 /** Lists the saved parts of the week or month that contains `date`. Daily paydays have none. */

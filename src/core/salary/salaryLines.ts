@@ -37,7 +37,7 @@ const WORKED_FRACTIONS: Partial<Record<DayKind, number>> = {
 };
 
 /** Consecutive days with one day rate: `terms.rate` ÷ `divisor`. */
-export interface RateSegment extends DateRange {
+interface RateSegment extends DateRange {
   terms: PayTerms;
   divisor: number;
   days: ClassifiedDay[];

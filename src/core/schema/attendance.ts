@@ -33,3 +33,8 @@ export const pendingActionSchema = z.object({
 export type AttendanceEntry = z.infer<typeof attendanceEntrySchema>;
 export type DayNote = z.infer<typeof dayNoteSchema>;
 export type PendingAction = z.infer<typeof pendingActionSchema>;
+
+/** Drops each malformed item, so that it does not block the valid ones. */
+export function parsePendingActions(items: readonly unknown[]): PendingAction[] {
+  return items.flatMap((item) => pendingActionSchema.safeParse(item).data ?? []);
+}

@@ -12,8 +12,10 @@ import {
 } from './primitives';
 
 export const PAY_TYPES = ['daily', 'weekly', 'monthly'] as const;
-export const SUNDAY_PREMIUM_TYPES = ['none', 'multiplier', 'fixedExtra'] as const;
+const SUNDAY_PREMIUM_TYPES = ['none', 'multiplier', 'fixedExtra'] as const;
 export const PAYSLIP_LANGUAGES = ['en', 'hi', 'es', 'pt', 'id', 'fil'] as const;
+
+export const UNLIMITED_RECOVERY_PERCENT = 100;
 
 export type PayType = (typeof PAY_TYPES)[number];
 export type SundayPremiumType = (typeof SUNDAY_PREMIUM_TYPES)[number];
@@ -67,7 +69,11 @@ const helperInputShape = {
   color: z.string().regex(/^#[0-9a-f]{6}$/i, 'Choose a colour.'),
   ...payTermsSchema.shape,
   startDate: dateSchema,
-  recoveryLimitPercent: z.int('Enter a whole number from 0 to 100.').min(0).max(100).default(100),
+  recoveryLimitPercent: z
+    .int('Enter a whole number from 0 to 100.')
+    .min(0)
+    .max(100)
+    .default(UNLIMITED_RECOVERY_PERCENT),
   payslipLanguage: z.enum(PAYSLIP_LANGUAGES).default('en'),
   pinnedToWidget: z.boolean().default(false),
 };

@@ -6,10 +6,6 @@ import { createFailure, createSuccess, type Result } from '../result';
 export function validateInput<T>(schema: z.ZodType<T>, input: unknown): Result<T> {
   const parsed = schema.safeParse(input);
   if (parsed.success) return createSuccess(parsed.data);
-  const [issue] = parsed.error.issues;
-  return createFailure({
-    code: 'invalidField',
-    field: issue?.path.join('.') ?? '',
-    message: issue?.message ?? '',
-  });
+  const { path, message } = parsed.error.issues[0]!;
+  return createFailure({ code: 'invalidField', field: path.join('.'), message });
 }

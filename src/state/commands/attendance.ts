@@ -15,12 +15,12 @@ import { readMissingData } from '../loadData';
 import { runCommand } from '../runCommand';
 import { getTimestamp, type Runtime } from '../runtime';
 
-export interface StatusInput extends HelperDay {
+interface StatusInput extends HelperDay {
   status: DayStatus;
 }
 
 /**
- * The one path of every attendance change. It stores all of `edits` together with `otherChanges`,
+ * Every attendance change calls this function. It stores `edits` and `otherChanges` atomically,
  * or nothing if one day is locked. Call it only from a task of the command queue.
  */
 export async function commitAttendanceEdits(

@@ -21,7 +21,7 @@ export interface CloseOutcome {
   failures: { helperId: string; error: AppError }[];
 }
 
-export interface ReopenRequest {
+interface ReopenRequest {
   helperId: string;
   salaryRecordId: string;
   /** True when the record's payments were really made. They count toward the next close. */
@@ -37,9 +37,7 @@ export function closePeriod(
     if (!outcome.ok) return outcome;
     const [record] = outcome.value.salaryRecords;
     const [failure] = outcome.value.failures;
-    return record
-      ? createSuccess(record)
-      : createFailure(failure?.error ?? { code: 'emptyPeriod' });
+    return failure ? createFailure(failure.error) : createSuccess(record!);
   });
 }
 
@@ -83,31 +81,40 @@ async function commitCloseRequests(
     createId: runtime.services.createId,
     closedAt: getTimestamp(runtime),
   };
-  const outcome: CloseOutcome = { salaryRecords: [], failures: [] };
   const plans: ClosePlan[] = [];
+  const planFailures: CloseOutcome['failures'] = [];
   for (const helperId of helperIds) {
     const helper = findHelper(runtime, helperId);
     const ledger = getLoadedValue(data.value.ledgers, helperId);
     const helperRequests = requestsByHelper.get(helperId) ?? [];
     const plan = helper.ok ? planClose(context, helper.value, ledger, helperRequests) : helper;
     if (plan.ok) plans.push(plan.value);
-    else outcome.failures.push({ helperId, error: plan.error });
+    else planFailures.push({ helperId, error: plan.error });
   }
 
-  for (const batch of splitIntoWrites(plans)) {
+  const { salaryRecords, failures } = await commitPlans(runtime, plans);
+  return createSuccess({ salaryRecords, failures: [...planFailures, ...failures] });
+}
+
+/** Stores `plans` in batches. A failed write fails only the helpers of its batch. */
+async function commitPlans(runtime: Runtime, plans: readonly ClosePlan[]): Promise<CloseOutcome> {
+  const outcome: CloseOutcome = { salaryRecords: [], failures: [] };
+  for (const batch of splitIntoBatches(plans)) {
     const ledgers = batch.map((plan) => plan.ledger);
     const salaryRecords = batch.flatMap((plan) => plan.salaryRecords);
     const closedRanges = updateClosedRanges(runtime.dataStore.getState().closedRanges, ledgers);
     const result = await commitChanges(runtime, { ledgers, salaryRecords, closedRanges });
-    if (result.ok) outcome.salaryRecords.push(...salaryRecords);
-    else
+    if (result.ok) {
+      outcome.salaryRecords.push(...salaryRecords);
+    } else {
       outcome.failures.push(...ledgers.map(({ helperId }) => ({ helperId, error: result.error })));
+    }
   }
-  return createSuccess(outcome);
+  return outcome;
 }
 
-/** Groups `plans` so that each group fits one atomic write, beside the `closedRanges` key. */
-function splitIntoWrites(plans: readonly ClosePlan[]): ClosePlan[][] {
+/** Groups `plans` so that each batch and the `closedRanges` key fit one atomic write. */
+function splitIntoBatches(plans: readonly ClosePlan[]): ClosePlan[][] {
   const batches: ClosePlan[][] = [];
   let freeKeyCount = 0;
   for (const plan of plans) {

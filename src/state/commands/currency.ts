@@ -9,7 +9,7 @@ import { replaceAllData } from '../replaceAllData';
 import { runCommand } from '../runCommand';
 import type { Runtime } from '../runtime';
 
-function keepsExponent({ dataStore }: Runtime, currency: string): boolean {
+function hasSameExponent({ dataStore }: Runtime, currency: string): boolean {
   const oldCurrency = dataStore.getState().settings.currency;
   return getCurrencyExponent(currency) === getCurrencyExponent(oldCurrency);
 }
@@ -20,7 +20,7 @@ export function listRoundedAmounts(
   currency: string,
 ): Promise<Result<RoundedAmount[]>> {
   return runCommand(runtime, async () => {
-    if (keepsExponent(runtime, currency)) return createSuccess([]);
+    if (hasSameExponent(runtime, currency)) return createSuccess([]);
 
     const { settings, helpers } = runtime.dataStore.getState();
     const helperIds = helpers.map(({ id }) => id);
@@ -42,7 +42,7 @@ export function changeCurrency(
   onProgress?: ProgressListener,
 ): Promise<Result> {
   return runCommand(runtime, async () => {
-    if (keepsExponent(runtime, currency)) {
+    if (hasSameExponent(runtime, currency)) {
       const { settings } = runtime.dataStore.getState();
       return commitChanges(runtime, { settings: { ...settings, currency } });
     }

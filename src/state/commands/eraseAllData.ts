@@ -6,7 +6,7 @@ import { replaceAllData } from '../replaceAllData';
 import { runCommand } from '../runCommand';
 import type { Runtime } from '../runtime';
 
-export interface EraseOutcome {
+interface EraseOutcome {
   /** False when an older generation or a cached file remains. */
   areCopiesDeleted: boolean;
 }

@@ -9,7 +9,7 @@ import { runQuery } from '../runCommand';
 import { getTimestamp, type Runtime } from '../runtime';
 import { updateSettings } from './settings';
 
-export interface SharedBackup {
+interface SharedBackup {
   exportedAt: string;
 }
 

@@ -32,7 +32,7 @@ import { readMarkedDates } from '../readMarkedDates';
 import { runCommand } from '../runCommand';
 import { getTimestamp, type Runtime } from '../runtime';
 
-export interface SaveHelperRequest {
+interface SaveHelperRequest {
   /** A form creates `input.id` once, so saving twice updates one helper. */
   input: HelperInput;
   /**
@@ -48,16 +48,17 @@ export function saveHelper(runtime: Runtime, request: SaveHelperRequest): Promis
     if (!input.ok) return input;
     const fields = { ...input.value, location: input.value.location || null };
     const data = runtime.dataStore.getState();
-    const previous = indexHelpers(data.helpers).get(fields.id);
+    const oldHelper = indexHelpers(data.helpers).get(fields.id);
 
-    const colorOwner = fields.color !== previous?.color && findColorConflict(data.helpers, fields);
+    const colorOwner = fields.color !== oldHelper?.color && findColorConflict(data.helpers, fields);
     if (colorOwner) return createFailure({ code: 'colorTaken', helperName: colorOwner.name });
-    if (!previous) return commitHelper(runtime, buildNewHelper(fields, getTimestamp(runtime)));
+    if (!oldHelper) return commitHelper(runtime, buildNewHelper(fields, getTimestamp(runtime)));
 
     const periodContext = getPeriodContext(data, refreshCurrentDate(runtime));
-    const effectiveDate = request.effectiveDate ?? getDefaultEffectiveDate(previous, periodContext);
-    const helper = applyHelperInput(previous, fields, effectiveDate, data.closedRanges);
-    return helper.ok ? commitEmploymentChange(runtime, previous, helper.value) : helper;
+    const effectiveDate =
+      request.effectiveDate ?? getDefaultEffectiveDate(oldHelper, periodContext);
+    const helper = applyHelperInput(oldHelper, fields, effectiveDate, data.closedRanges);
+    return helper.ok ? commitEmploymentChange(runtime, oldHelper, helper.value) : helper;
   });
 }
 
@@ -65,29 +66,21 @@ export function moveStartDate(
   runtime: Runtime,
   { helperId, startDate }: { helperId: string; startDate: IsoDate },
 ): Promise<Result<Helper>> {
-  return runCommand(runtime, async () => {
-    const helper = findHelper(runtime, helperId);
-    if (!helper.ok) return helper;
-    return commitEmploymentChange(runtime, helper.value, { ...helper.value, startDate });
-  });
+  return runHelperCommand(runtime, helperId, (helper) =>
+    commitEmploymentChange(runtime, helper, { ...helper, startDate }),
+  );
 }
 
 export function archiveHelper(
   runtime: Runtime,
   { helperId, lastWorkingDay }: { helperId: string; lastWorkingDay: IsoDate },
 ): Promise<Result<Helper>> {
-  return runCommand(runtime, async () => {
-    const helper = findHelper(runtime, helperId);
-    if (!helper.ok) return helper;
+  return runHelperCommand(runtime, helperId, async (helper) => {
     // Archiving hides the helper from Today, where the remaining days could not be marked.
-    if (lastWorkingDay > getMaxDate(refreshCurrentDate(runtime), helper.value.startDate)) {
+    if (lastWorkingDay > getMaxDate(refreshCurrentDate(runtime), helper.startDate)) {
       return createFailure({ code: 'futureDate' });
     }
-    return commitEmploymentChange(
-      runtime,
-      helper.value,
-      endEmployment(helper.value, lastWorkingDay),
-    );
+    return commitEmploymentChange(runtime, helper, endEmployment(helper, lastWorkingDay));
   });
 }
 
@@ -96,18 +89,14 @@ export function restoreHelper(
   runtime: Runtime,
   { helperId, returnDate }: { helperId: string; returnDate: IsoDate },
 ): Promise<Result<Helper>> {
-  return runCommand(runtime, async () => {
-    const helper = findHelper(runtime, helperId);
-    if (!helper.ok) return helper;
-    const { endDate } = helper.value;
+  return runHelperCommand(runtime, helperId, async (helper) => {
+    const { endDate } = helper;
     if (endDate !== null && returnDate < endDate) {
       return createFailure({ code: 'returnDateBeforeEndDate', endDate });
     }
     const { helpers } = runtime.dataStore.getState();
-    const color = findColorConflict(helpers, helper.value)
-      ? getNextColor(helpers)
-      : helper.value.color;
-    return commitHelper(runtime, { ...resumeEmployment(helper.value, returnDate), color });
+    const color = findColorConflict(helpers, helper) ? getNextColor(helpers) : helper.color;
+    return commitHelper(runtime, { ...resumeEmployment(helper, returnDate), color });
   });
 }
 
@@ -116,17 +105,14 @@ export function moveReturnDate(
   runtime: Runtime,
   { helperId, returnDate }: { helperId: string; returnDate: IsoDate },
 ): Promise<Result<Helper>> {
-  return runCommand(runtime, async () => {
-    const helper = findHelper(runtime, helperId);
-    return helper.ok ? commitHelper(runtime, shortenGap(helper.value, returnDate)) : helper;
-  });
+  return runHelperCommand(runtime, helperId, (helper) =>
+    commitHelper(runtime, shortenGap(helper, returnDate)),
+  );
 }
 
 /** Commits in one write. The helper's history is removed from storage afterwards. */
 export async function deleteHelper(runtime: Runtime, helperId: string): Promise<Result> {
-  const result = await runCommand(runtime, async () => {
-    const helper = findHelper(runtime, helperId);
-    if (!helper.ok) return helper;
+  const result = await runHelperCommand(runtime, helperId, () => {
     const { helpers, closedRanges } = runtime.dataStore.getState();
     return commitChanges(runtime, {
       helpers: helpers.filter(({ id }) => id !== helperId),
@@ -136,6 +122,18 @@ export async function deleteHelper(runtime: Runtime, helperId: string): Promise<
   });
   if (result.ok) void cleanUpStorage(runtime);
   return result;
+}
+
+/** Runs `command` in the queue with the current value of the helper that has `helperId`. */
+function runHelperCommand<T>(
+  runtime: Runtime,
+  helperId: string,
+  command: (helper: Helper) => Promise<Result<T>>,
+): Promise<Result<T>> {
+  return runCommand(runtime, async () => {
+    const helper = findHelper(runtime, helperId);
+    return helper.ok ? command(helper.value) : helper;
+  });
 }
 
 async function commitHelper(runtime: Runtime, changedHelper: Helper): Promise<Result<Helper>> {
@@ -148,12 +146,12 @@ async function commitHelper(runtime: Runtime, changedHelper: Helper): Promise<Re
 /** Commits `helper` unless its start or end date now excludes a closed or marked day. */
 async function commitEmploymentChange(
   runtime: Runtime,
-  previous: Helper,
+  oldHelper: Helper,
   helper: Helper,
 ): Promise<Result<Helper>> {
   const dateCheck = checkEmploymentDates(helper, runtime.dataStore.getState().closedRanges);
   if (!dateCheck.ok) return dateCheck;
-  for (const range of listExcludedRanges(previous, helper)) {
+  for (const range of listExcludedRanges(oldHelper, helper)) {
     const markedDates = await readMarkedDates(runtime, helper.id, range);
     if (!markedDates.ok) return markedDates;
     const [date] = markedDates.value;

@@ -4,7 +4,7 @@ import type { Ledger } from '../../core/schema';
 import type { Runtime } from '../runtime';
 import { updateLedger } from './updateLedger';
 
-export interface PaymentInput extends PaymentDetails {
+interface PaymentInput extends PaymentDetails {
   helperId: string;
   salaryRecordId: string;
 }

@@ -5,7 +5,7 @@ import { runCommand } from '../runCommand';
 import { getTimestamp, type Runtime } from '../runtime';
 
 /** `currency` is excluded because `changeCurrency` must also rescale the stored amounts. */
-export type SettingsChanges = Partial<Omit<Settings, 'currency' | 'schemaVersion'>>;
+type SettingsChanges = Partial<Omit<Settings, 'currency' | 'schemaVersion'>>;
 
 export function updateSettings(runtime: Runtime, changes: SettingsChanges): Promise<Result> {
   return runCommand(runtime, async () => {
