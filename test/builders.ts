@@ -2,15 +2,18 @@
 import { createDefaultSettings } from '../src/core/appData';
 import { listDates } from '../src/core/dates/calendar';
 import { replaceAllocations } from '../src/core/ledger/adjustments';
+import { createEmptyLedger } from '../src/core/ledger/ledger';
 import type { DeviceLocale } from '../src/core/locale';
 import type { Result } from '../src/core/result';
 import {
   type Adjustment,
+  type Allocation,
   type AttendanceEntry,
   type AttendanceStatus,
   createEmptyDataset,
   type Dataset,
   type Helper,
+  type Ledger,
   type Payment,
   type SalaryRecord,
   salaryRecordSchema,
@@ -27,6 +30,12 @@ export const INDIAN_LOCALE: DeviceLocale = {
   decimalSeparator: '.',
   groupSeparator: ',',
   weekStart: 1,
+};
+
+export const DECIMAL_COMMA_LOCALE: DeviceLocale = {
+  ...INDIAN_LOCALE,
+  decimalSeparator: ',',
+  groupSeparator: '.',
 };
 
 /** Asha, a cook at 500.00 a day from 1 June 2026. */
@@ -95,6 +104,15 @@ export function createAdjustment(overrides: Partial<Adjustment> = {}): Adjustmen
   );
 }
 
+/** An amount that the default record of `createSalaryRecord` took from an adjustment. */
+export function createSalaryAllocation(amount: number, date = JUNE.endDate): Allocation {
+  return { kind: 'salary', salaryRecordId: 'record-1', date, amount };
+}
+
+export function createRepayment(amount: number, date = JUNE.endDate): Allocation {
+  return { kind: 'repayment', salaryRecordId: null, date, amount };
+}
+
 /** A record for June with no lines and a net pay of zero. */
 export function createSalaryRecord(overrides: Partial<SalaryRecord> = {}): SalaryRecord {
   return salaryRecordSchema.parse({
@@ -127,6 +145,10 @@ export function createPayment(overrides: Partial<Payment> = {}): Payment {
     paymentMethod: 'cash',
     ...overrides,
   };
+}
+
+export function createLedger(overrides: Partial<Ledger> = {}): Ledger {
+  return { ...createEmptyLedger(HELPER_ID), ...overrides };
 }
 
 export function createSettings(overrides: Partial<Settings> = {}): Settings {

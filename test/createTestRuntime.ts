@@ -8,7 +8,7 @@ import {
   type FakeServices,
   type FakeServicesOptions,
 } from './fakes/createFakeServices';
-import { createMemoryKeyValueStore } from './fakes/createMemoryKeyValueStore';
+import { copyKeyValueStore } from './fakes/createMemoryKeyValueStore';
 
 export type TestRuntime = Runtime & { services: FakeServices };
 
@@ -34,8 +34,7 @@ export async function createTestRuntime(options: TestOptions = {}) {
 
 /** Returns what a restarted app would read from the storage of `services`. */
 export async function readStoredDataset({ keyValueStore }: Pick<FakeServices, 'keyValueStore'>) {
-  const storeCopy = createMemoryKeyValueStore(Object.fromEntries(keyValueStore.values));
-  const repository = createRepository(storeCopy);
+  const repository = createRepository(copyKeyValueStore(keyValueStore));
   unwrapResult(await repository.openStore(createSettings()));
   return unwrapResult(await repository.readDataset());
 }

@@ -1,7 +1,9 @@
+import { sumBy } from '../src/core/collections';
 import type { PayslipSource } from '../src/core/payslip/payslip';
-import { calculateSalary, type SalaryInput } from '../src/core/salary/calculateSalary';
+import type { SalaryInput } from '../src/core/salary/calculateSalary';
 import type { Helper, Payment } from '../src/core/schema';
 import { createEntries, createHelper, INDIAN_LOCALE, JUNE } from './builders';
+import { calculateTestSalary } from './calculateTestSalary';
 
 export const DOCUMENT_OPTIONS = { employerName: '', locale: INDIAN_LOCALE };
 
@@ -14,19 +16,19 @@ interface SourceOptions extends Partial<Omit<SalaryInput, 'helper'>> {
 
 /** Asha's open June, calculated from 30 present days at 500.00. */
 export function createPayslipSource(options: SourceOptions = {}): PayslipSource {
-  const { currency = 'INR', isClosed = false, payments = [], ...salaryInput } = options;
-  const helper = createHelper(options.helper);
-  const breakdown = calculateSalary({
+  const {
+    helper: helperOverrides,
+    currency = 'INR',
+    isClosed = false,
+    payments = [],
+    ...salaryInput
+  } = options;
+  const helper = createHelper(helperOverrides);
+  const breakdown = calculateTestSalary(helper, {
     entries: createEntries('present', JUNE.startDate, JUNE.endDate, helper.id),
-    adjustments: [],
-    salaryRecords: [],
-    periodStart: JUNE.startDate,
-    periodEnd: JUNE.endDate,
-    currentDate: '2026-08-01',
     ...salaryInput,
-    helper,
   });
-  const paidAmount = payments.reduce((total, payment) => total + payment.amount, 0);
+  const paidAmount = sumBy(payments, (payment) => payment.amount);
   return {
     helper,
     breakdown,

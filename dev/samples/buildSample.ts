@@ -19,7 +19,7 @@ import { SAMPLE_RANGE, type SampleHelper } from './sample';
 const MISSED_DAY_INTERVAL = 17;
 const LAST_EXPORT_DATE = '2026-06-01';
 
-export function getMorningOf(date: IsoDate): Date {
+export function getSampleTime(date: IsoDate): Date {
   return new Date(`${date}T09:00`);
 }
 
@@ -77,7 +77,7 @@ export async function buildSample(
 ): Promise<void> {
   // Each command runs on the day that it would have run, which gives realistic timestamps.
   let currentDate = SAMPLE_RANGE.startDate;
-  const runtime = getRuntime({ ...services, clock: { getNow: () => getMorningOf(currentDate) } });
+  const runtime = getRuntime({ ...services, clock: { getNow: () => getSampleTime(currentDate) } });
   unwrapResult(await loadApp(runtime));
 
   for (const sampleHelper of sampleHelpers) {
@@ -104,6 +104,6 @@ export async function buildSample(
     }
   }
 
-  const exportedAt = getMorningOf(LAST_EXPORT_DATE).toISOString();
+  const exportedAt = getSampleTime(LAST_EXPORT_DATE).toISOString();
   if (sampleHelpers.length > 0) unwrapResult(await confirmExport(runtime, { exportedAt }));
 }

@@ -6,7 +6,8 @@ import { createRepository } from '../../src/storage/createRepository';
 import { METADATA_KEY } from '../../src/storage/keys';
 import { INDIAN_LOCALE } from '../../test/builders';
 import { createMemoryKeyValueStore } from '../../test/fakes/createMemoryKeyValueStore';
-import { buildSample, getMorningOf } from './buildSample';
+import { truncateStoredValue } from '../../test/truncateStoredValue';
+import { buildSample, getSampleTime } from './buildSample';
 import { EXTREMES } from './extremes';
 import { HOUSEHOLD } from './household';
 import { MANAGER } from './manager';
@@ -24,12 +25,6 @@ const SAMPLE_HELPERS: Record<SampleName, SampleHelper[]> = {
 
 const optionsSchema = z.object({ sample: z.enum(SAMPLE_NAMES), date: dateSchema.nullable() });
 
-function truncateAttendanceValue(values: Map<string, string>, date: string): void {
-  for (const [key, value] of values) {
-    if (key.endsWith(`/attendance/${date}`)) values.set(key, value.slice(0, -1));
-  }
-}
-
 /** Returns `baseServices` with a sample in memory, a fixed date and a fixed locale. */
 export async function createSampleServices(
   baseServices: Services,
@@ -40,12 +35,12 @@ export async function createSampleServices(
   const services: Services = {
     ...baseServices,
     repository: createRepository(store),
-    clock: { getNow: () => getMorningOf(date ?? SAMPLE_RANGE.endDate) },
+    clock: { getNow: () => getSampleTime(date ?? SAMPLE_RANGE.endDate) },
     locale: INDIAN_LOCALE,
   };
   await buildSample(services, SAMPLE_HELPERS[sample]);
 
-  if (sample === 'unreadable') truncateAttendanceValue(store.values, SAMPLE_RANGE.endDate);
+  if (sample === 'unreadable') truncateStoredValue(store, `attendance/${SAMPLE_RANGE.endDate}`);
   if (sample === 'newer') {
     store.values.set(METADATA_KEY, JSON.stringify({ schemaVersion: SCHEMA_VERSION + 1 }));
   }

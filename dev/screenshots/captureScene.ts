@@ -3,7 +3,7 @@ import type { Browser, Page, ViewportSize } from 'playwright-core';
 
 import type { Scene } from './scene';
 
-export interface CaptureOptions {
+interface CaptureOptions {
   serverUrl: string;
   viewport: ViewportSize;
   scale: number;

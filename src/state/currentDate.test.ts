@@ -7,7 +7,7 @@ import { refreshCurrentDate, selectDate, watchCurrentDate } from './currentDate'
 
 declare function setTimeZone(name: string): void;
 
-async function createRuntimeAt(timeZone: string, instant: string) {
+async function createZonedRuntime(timeZone: string, instant: string) {
   setTimeZone(timeZone);
   jest.useFakeTimers({ now: new Date(instant) });
   const runtime = await createTestRuntime({ helpers: [createHelper()] });
@@ -24,7 +24,7 @@ describe('time zones', () => {
   });
 
   test('a tap at 02:00 on 1 July in Kolkata marks 1 July', async () => {
-    const runtime = await createRuntimeAt('Asia/Kolkata', '2026-07-01T02:00+05:30');
+    const runtime = await createZonedRuntime('Asia/Kolkata', '2026-07-01T02:00+05:30');
     await cycleAttendanceStatus(runtime, {
       helperId: HELPER_ID,
       date: refreshCurrentDate(runtime),
@@ -34,7 +34,7 @@ describe('time zones', () => {
   });
 
   test('one day back from 00:30 on 30 March in Berlin is the 23-hour 29 March', async () => {
-    const runtime = await createRuntimeAt('Europe/Berlin', '2026-03-30T00:30+02:00');
+    const runtime = await createZonedRuntime('Europe/Berlin', '2026-03-30T00:30+02:00');
     expect(shiftDate(refreshCurrentDate(runtime), -1)).toBe('2026-03-29');
   });
 
@@ -51,7 +51,7 @@ describe('time zones', () => {
 
 describe('watchCurrentDate', () => {
   test('moves to the new date at midnight', async () => {
-    const runtime = await createRuntimeAt('Asia/Kolkata', '2026-06-30T23:59+05:30');
+    const runtime = await createZonedRuntime('Asia/Kolkata', '2026-06-30T23:59+05:30');
     watchCurrentDate(runtime);
     jest.advanceTimersByTime(60_000);
     expect(runtime.dateStore.getState()).toEqual({
@@ -61,14 +61,14 @@ describe('watchCurrentDate', () => {
   });
 
   test('moves to a date whose midnight is skipped by daylight saving', async () => {
-    const runtime = await createRuntimeAt('America/Santiago', '2026-09-05T23:59-04:00');
+    const runtime = await createZonedRuntime('America/Santiago', '2026-09-05T23:59-04:00');
     watchCurrentDate(runtime);
     jest.advanceTimersByTime(60_000);
     expect(runtime.dateStore.getState().currentDate).toBe('2026-09-06');
   });
 
   test('reads the clock on a return to the foreground', async () => {
-    const runtime = await createRuntimeAt('UTC', '2026-06-30T10:00Z');
+    const runtime = await createZonedRuntime('UTC', '2026-06-30T10:00Z');
     watchCurrentDate(runtime);
     jest.setSystemTime(new Date('2026-07-04T10:00Z'));
     runtime.services.appLifecycle.enterForeground();

@@ -5,12 +5,12 @@ import {
   HELPER_ID,
   unwrapResult,
 } from '../../test/builders';
-import { createRichDataset } from '../../test/createRichDataset';
+import { createFullDataset } from '../../test/createFullDataset';
 import { createMemoryKeyValueStore } from '../../test/fakes/createMemoryKeyValueStore';
 import { createRepository } from './createRepository';
 import type { Repository } from './repository';
 
-const dataset = createRichDataset();
+const dataset = createFullDataset();
 const DELETE_FIRST_HELPER = {
   helpers: dataset.helpers.slice(1),
   closedRanges: new Map(),

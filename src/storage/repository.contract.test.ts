@@ -10,7 +10,7 @@ import {
   HELPER_ID,
   unwrapResult,
 } from '../../test/builders';
-import { createRichDataset, OTHER_HELPER_ID } from '../../test/createRichDataset';
+import { createFullDataset, OTHER_HELPER_ID } from '../../test/createFullDataset';
 import { createMemoryKeyValueStore } from '../../test/fakes/createMemoryKeyValueStore';
 import { createMemoryRepository } from '../../test/fakes/createMemoryRepository';
 import { createAttendanceDay } from '../core/attendance/attendanceDay';
@@ -24,7 +24,7 @@ describe.each([
   ['a key-value store with the native limits', () => createRepository(createMemoryKeyValueStore())],
   ['plain objects', createMemoryRepository],
 ])('Repository on %s', (_name, createEmptyRepository) => {
-  const dataset = createRichDataset();
+  const dataset = createFullDataset();
 
   async function createFilledRepository() {
     const repository = createEmptyRepository();

@@ -6,7 +6,7 @@ import { readStoredDataset } from '../../test/createTestRuntime';
 import { androidWidgetModule } from '../../test/homeScreen/androidWidgetModule';
 import { createAndroidHomeScreen } from '../../test/homeScreen/createAndroidHomeScreen';
 import { createIosHomeScreen } from '../../test/homeScreen/createIosHomeScreen';
-import { createHomeScreen, placeWidgets } from '../../test/homeScreen/placeWidgets';
+import { createHomeScreen, setUpWidgets } from '../../test/homeScreen/setUpWidgets';
 
 const JUNE_1 = '2026-06-01';
 
@@ -21,14 +21,14 @@ function createHousehold(statuses) {
   };
 }
 
-async function createHomeScreenWith(statuses) {
+async function createSeededHomeScreen(statuses) {
   const homeScreen = createHomeScreen();
-  await placeWidgets(homeScreen, createHousehold(statuses));
+  await setUpWidgets(homeScreen, createHousehold(statuses));
   return homeScreen;
 }
 
 test('the small widget shows the date, the currency symbol and present against total', async () => {
-  const homeScreen = await createHomeScreenWith({
+  const homeScreen = await createSeededHomeScreen({
     Asha: 'present',
     Meena: 'absent',
     Ravi: 'unmarked',
@@ -38,7 +38,7 @@ test('the small widget shows the date, the currency symbol and present against t
 });
 
 test('the medium widget shows four helpers and counts the others', async () => {
-  const homeScreen = await createHomeScreenWith({
+  const homeScreen = await createSeededHomeScreen({
     Asha: 'halfDay',
     Bina: 'holiday',
     Chitra: 'leave',
@@ -54,7 +54,7 @@ test('the medium widget shows four helpers and counts the others', async () => {
 });
 
 test('each toggle’s label names its helper, status and action', async () => {
-  const homeScreen = await createHomeScreenWith({ Asha: 'present', Ravi: 'absent' });
+  const homeScreen = await createSeededHomeScreen({ Asha: 'present', Ravi: 'absent' });
 
   expect(homeScreen.readWidget('medium').accessibilityLabels).toEqual(
     expect.arrayContaining(['Asha, Present. Open Today', 'Ravi, Absent. Mark present']),
@@ -62,7 +62,7 @@ test('each toggle’s label names its helper, status and action', async () => {
 });
 
 test('overlapping taps all count', async () => {
-  const homeScreen = await createHomeScreenWith({
+  const homeScreen = await createSeededHomeScreen({
     Asha: 'unmarked',
     Meena: 'absent',
     Ravi: 'unmarked',
@@ -74,7 +74,7 @@ test('overlapping taps all count', async () => {
 });
 
 test('a half day that is tapped counts as present once', async () => {
-  const homeScreen = await createHomeScreenWith({ Asha: 'halfDay', Ravi: 'unmarked' });
+  const homeScreen = await createSeededHomeScreen({ Asha: 'halfDay', Ravi: 'unmarked' });
 
   await homeScreen.pressToggle('Asha');
 
@@ -83,13 +83,13 @@ test('a half day that is tapped counts as present once', async () => {
 
 describe.each(['small', 'medium'] as const)('the %s widget', (size) => {
   test('has an empty state', async () => {
-    const homeScreen = await createHomeScreenWith({});
+    const homeScreen = await createSeededHomeScreen({});
 
     expect(homeScreen.readWidget(size).texts).toEqual(['No helpers yet', 'Tap to add one.']);
   });
 
   test('links to Today', async () => {
-    const homeScreen = await createHomeScreenWith({ Asha: 'unmarked' });
+    const homeScreen = await createSeededHomeScreen({ Asha: 'unmarked' });
 
     expect(homeScreen.readWidget(size).url).toBe('wagenest://today');
   });
@@ -98,7 +98,7 @@ describe.each(['small', 'medium'] as const)('the %s widget', (size) => {
     ['light', '#ffffff'],
     ['dark', '#181b24'],
   ] as const)('uses the %s palette', async (theme, expectedColor) => {
-    const homeScreen = await createHomeScreenWith({ Asha: 'unmarked' });
+    const homeScreen = await createSeededHomeScreen({ Asha: 'unmarked' });
 
     expect(homeScreen.readWidget(size, theme).backgroundColor).toBe(expectedColor);
   });
@@ -111,7 +111,7 @@ if (Platform.OS === 'android') {
 
     beforeEach(async () => {
       homeScreen = createAndroidHomeScreen();
-      services = await placeWidgets(
+      services = await setUpWidgets(
         homeScreen,
         createHousehold({ Asha: 'unmarked', Ravi: 'present' }),
       );
@@ -179,7 +179,7 @@ if (Platform.OS === 'ios') {
 
     beforeEach(async () => {
       homeScreen = createIosHomeScreen();
-      services = await placeWidgets(
+      services = await setUpWidgets(
         homeScreen,
         createHousehold({ Asha: 'unmarked', Ravi: 'present' }),
       );

@@ -1,11 +1,11 @@
 import { createHelper } from '../builders';
-import { createHomeScreen, placeWidgets } from '../homeScreen/placeWidgets';
+import { createHomeScreen, setUpWidgets } from '../homeScreen/setUpWidgets';
 import { mountApp } from '../renderApp';
 import { openTab, pressButton, selectOption, typeInField } from '../steps';
 
 test.each(['small', 'medium'] as const)('the %s widget draws the euro symbol', async (size) => {
   const homeScreen = createHomeScreen();
-  await mountApp(await placeWidgets(homeScreen, { helpers: [createHelper()] }));
+  await mountApp(await setUpWidgets(homeScreen, { helpers: [createHelper()] }));
 
   await openTab('Settings');
   await pressButton(/^Currency/);

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createHelper } from '../builders';
 import { openHelperDetail } from '../helperSteps';
-import { createHomeScreen, placeWidgets } from '../homeScreen/placeWidgets';
+import { createHomeScreen, setUpWidgets } from '../homeScreen/setUpWidgets';
 import { mountApp, waitUntilIdle } from '../renderApp';
 import { openLink, pressButton } from '../steps';
 
@@ -11,7 +11,7 @@ let services;
 
 beforeEach(async () => {
   homeScreen = createHomeScreen();
-  services = await placeWidgets(homeScreen, { helpers: [createHelper()] });
+  services = await setUpWidgets(homeScreen, { helpers: [createHelper()] });
 });
 
 test('a toggle tapped with the app closed shows the helper as present on Today', async () => {

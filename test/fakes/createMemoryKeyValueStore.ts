@@ -20,6 +20,17 @@ export function isWriteCall({ method }: StoreCall) {
   return method === 'setMany';
 }
 
+/** Makes only one of the following writes fail. `writeNumber` starts at 1. */
+export function failNthWrite(store: MemoryKeyValueStore, writeNumber: number) {
+  let writeCount = 0;
+  store.shouldFail = (call) => isWriteCall(call) && ++writeCount === writeNumber;
+}
+
+/** Copies the values, but not the recorded calls or `shouldFail`. */
+export function copyKeyValueStore({ values }: MemoryKeyValueStore) {
+  return createMemoryKeyValueStore(Object.fromEntries(values));
+}
+
 export function createMemoryKeyValueStore(initialValues: Record<string, string> = {}) {
   const values = new Map(Object.entries(initialValues));
 

@@ -12,7 +12,7 @@ export interface WidgetView {
   url: string;
 }
 
-/** A home screen with both widgets placed. It replaces only the platform's native code. */
+/** A fake home screen that holds both widgets. It replaces only the platform's native code. */
 export interface HomeScreen {
   /** Does what the platform's entry point does when a process starts. It mounts no UI. */
   connectServices(services: FakeServices): void;

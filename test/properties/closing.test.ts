@@ -10,7 +10,7 @@ import type { Runtime } from '../../src/state/runtime';
 import { unwrapResult } from '../builders';
 import { createTestRuntime, readStoredDataset } from '../createTestRuntime';
 import { reopenRecord } from '../ledgerSteps';
-import { assertForReachableStates, WHOLE_RANGE } from './commandSequences';
+import { checkReachableStates, WHOLE_RANGE } from './commandSequences';
 
 const currentDate = WHOLE_RANGE.endDate;
 
@@ -38,7 +38,7 @@ function extractBreakdowns(salaries: SalaryBreakdown[]) {
 }
 
 test('close followed by reopen restores the earlier state', () =>
-  assertForReachableStates(async (runtime) => {
+  checkReachableStates(async (runtime) => {
     // A kept payment takes the currency of the record that it counts toward, so it is compared by id.
     const readState = async () => {
       const dataset = await readStoredDataset(runtime.services);
@@ -55,7 +55,7 @@ test('close followed by reopen restores the earlier state', () =>
   }));
 
 test('closing everyone together gives the same records as closing one by one', () =>
-  assertForReachableStates(async (runtime) => {
+  checkReachableStates(async (runtime) => {
     const requests = (await calculateUnclosedItems(runtime)).map(createCloseRequest);
     const runtimeCopy = await createTestRuntime({
       currentDate,
@@ -70,7 +70,7 @@ test('closing everyone together gives the same records as closing one by one', (
   }));
 
 test('closing everyone saves the breakdowns that the report showed', () =>
-  assertForReachableStates(async (runtime) => {
+  checkReachableStates(async (runtime) => {
     const items = await calculateUnclosedItems(runtime);
     const { salaryRecords } = unwrapResult(
       await closePeriods(runtime, items.map(createCloseRequest)),
@@ -81,7 +81,7 @@ test('closing everyone saves the breakdowns that the report showed', () =>
   }));
 
 test('closing everyone records the payments that the report showed as due', () =>
-  assertForReachableStates(async (runtime) => {
+  checkReachableStates(async (runtime) => {
     const items = await calculateUnclosedItems(runtime);
     const earlierIds = (await readStoredDataset(runtime.services)).payments.map(({ id }) => id);
     await closePeriods(runtime, items.map(createCloseRequest));

@@ -47,7 +47,9 @@ const argumentsArbitrary = fc.record({
   status: fc.constantFrom(...ATTENDANCE_STATUSES, 'unmarked' as const),
 });
 
-type CommandArguments = (typeof argumentsArbitrary extends fc.Arbitrary<infer T> ? T : never) & {
+type GeneratedValue<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+type CommandArguments = GeneratedValue<typeof argumentsArbitrary> & {
   helper: Helper;
   ledger: Ledger;
 };
@@ -177,7 +179,7 @@ const commandSequenceArbitrary = fc.array(fc.tuple(commandNameArbitrary, argumen
   size: 'max',
 });
 
-type CommandSequence = typeof commandSequenceArbitrary extends fc.Arbitrary<infer T> ? T : never;
+type CommandSequence = GeneratedValue<typeof commandSequenceArbitrary>;
 
 async function runCommandSequence(sequence: CommandSequence) {
   const runtime = await createTestRuntime({
@@ -201,18 +203,15 @@ async function runCommandSequence(sequence: CommandSequence) {
     const { helperId } = commandArguments;
     const data = unwrapResult(await loadData(runtime, { ledgerHelperIds: [helperId] }));
     const helper = data.helpers.find(({ id }) => id === helperId);
-    if (helper)
-      await COMMANDS[name]!(runtime, {
-        ...commandArguments,
-        helper,
-        ledger: data.ledgers.get(helperId)!,
-      });
+    if (!helper) continue;
+    const ledger = data.ledgers.get(helperId)!;
+    await COMMANDS[name]!(runtime, { ...commandArguments, helper, ledger });
   }
   return runtime;
 }
 
 /** Calls `checkState` with the runtime at the end of each of many seeded random sequences. */
-export function assertForReachableStates(checkState: (runtime: TestRuntime) => Promise<void>) {
+export function checkReachableStates(checkState: (runtime: TestRuntime) => Promise<void>) {
   return fc.assert(
     fc.asyncProperty(commandSequenceArbitrary, async (sequence) =>
       checkState(await runCommandSequence(sequence)),

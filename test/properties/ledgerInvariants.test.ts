@@ -4,10 +4,10 @@ import { getPeriodRange } from '../../src/core/dates/ranges';
 import { sumAllocations } from '../../src/core/ledger/adjustments';
 import type { Dataset, SalaryRecord } from '../../src/core/schema';
 import { readStoredDataset } from '../createTestRuntime';
-import { assertForReachableStates } from './commandSequences';
+import { checkReachableStates } from './commandSequences';
 
-function assertForReachableDatasets(checkDataset: (dataset: Dataset) => void) {
-  return assertForReachableStates(async ({ services }) =>
+function checkReachableDatasets(checkDataset: (dataset: Dataset) => void) {
+  return checkReachableStates(async ({ services }) =>
     checkDataset(await readStoredDataset(services)),
   );
 }
@@ -22,12 +22,12 @@ function sumLines(record: SalaryRecord, ...kinds: string[]) {
 }
 
 test('net pay is never negative', () =>
-  assertForReachableDatasets(({ salaryRecords }) => {
+  checkReachableDatasets(({ salaryRecords }) => {
     expect(salaryRecords.filter((record) => record.net < 0)).toEqual([]);
   }));
 
 test('lines add up to the totals', () =>
-  assertForReachableDatasets(({ salaryRecords }) => {
+  checkReachableDatasets(({ salaryRecords }) => {
     for (const record of salaryRecords) {
       expect(record).toMatchObject({
         gross: sumLines(record, 'base', 'sundayPremium'),
@@ -40,14 +40,14 @@ test('lines add up to the totals', () =>
   }));
 
 test('allocations never exceed an adjustment', () =>
-  assertForReachableDatasets(({ adjustments }) => {
+  checkReachableDatasets(({ adjustments }) => {
     expect(
       adjustments.filter(({ allocations, amount }) => sumAllocations(allocations) > amount),
     ).toEqual([]);
   }));
 
 test('no day is paid twice', () =>
-  assertForReachableDatasets(({ salaryRecords }) => {
+  checkReachableDatasets(({ salaryRecords }) => {
     const paidDays = salaryRecords.flatMap((record) =>
       listDates(getPeriodRange(record)).map((date) => `${record.helperId}/${date}`),
     );

@@ -1,4 +1,3 @@
-import { serializeBackup } from '../../src/core/backup/serializeBackup';
 import { parseBackup } from '../../src/core/backup/parseBackup';
 import { listDates } from '../../src/core/dates/calendar';
 import type { Result } from '../../src/core/result';
@@ -38,9 +37,9 @@ import { dismissBackupReminder, updateSettings } from '../../src/state/commands/
 import { loadData } from '../../src/state/loadData';
 import { runCommand } from '../../src/state/runCommand';
 import { appendPendingAction, drainPendingActions } from '../../src/widgets/pendingActions';
+import { createBackupText, encodeText } from '../backupFiles';
 import {
   createAdjustment,
-  createDataset,
   createEntries,
   createHelper,
   HELPER_ID as helperId,
@@ -48,22 +47,20 @@ import {
   TIMESTAMP,
   unwrapResult,
 } from '../builders';
-import { ARCHIVED_HELPER_ID, createRichDataset, OTHER_HELPER_ID } from '../createRichDataset';
+import { ARCHIVED_HELPER_ID, createFullDataset, OTHER_HELPER_ID } from '../createFullDataset';
 import { createTestRuntime, readStoredDataset, type TestRuntime } from '../createTestRuntime';
-import { createMemoryKeyValueStore } from '../fakes/createMemoryKeyValueStore';
+import { copyKeyValueStore } from '../fakes/createMemoryKeyValueStore';
 
 const date = '2026-06-04';
 const openPeriod = { startDate: '2026-06-03', endDate: '2026-06-30' };
 
 /** More days than one write holds, so that an import takes several. */
 function createBackup() {
-  const dataset = createDataset({
+  const text = createBackupText({
     helpers: [createHelper({ startDate: '2026-01-01' })],
     attendanceEntries: createEntries('present', '2026-01-01', '2026-03-15'),
   });
-  return unwrapResult(
-    parseBackup(new TextEncoder().encode(unwrapResult(serializeBackup(dataset, TIMESTAMP)))),
-  );
+  return unwrapResult(parseBackup(encodeText(text)));
 }
 
 const COMMANDS: Record<string, (runtime: TestRuntime) => Promise<Result<unknown>>> = {
@@ -155,8 +152,11 @@ async function loadVisibleState(runtime: TestRuntime) {
 }
 
 /** Runs one command under `shouldFail`, and returns the state in that process and after a restart. */
-async function runWithFailures(commandName: string | null, shouldFail: FailureRule = () => false) {
-  const runtime = await createTestRuntime(createRichDataset());
+async function runCommandWithFailures(
+  commandName: string | null,
+  shouldFail: FailureRule = () => false,
+) {
+  const runtime = await createTestRuntime(createFullDataset());
   const { keyValueStore } = runtime.services;
   let idCount = 0;
   let callCount = 0;
@@ -168,7 +168,7 @@ async function runWithFailures(commandName: string | null, shouldFail: FailureRu
   keyValueStore.shouldFail = () => false;
 
   const restartedRuntime = await createTestRuntime({
-    keyValueStore: createMemoryKeyValueStore(Object.fromEntries(keyValueStore.values)),
+    keyValueStore: copyKeyValueStore(keyValueStore),
   });
   await cleanUpStorage(restartedRuntime);
   return {
@@ -179,49 +179,57 @@ async function runWithFailures(commandName: string | null, shouldFail: FailureRu
   };
 }
 
-/** Runs the command once for each of its storage calls, with `createRule(thatCall)` in force. */
-async function runWithEachCallFailing(
+/** Runs the command once per storage call, with the rule that `createRule` returns for that call. */
+async function listFailureOutcomes(
   commandName: string,
   createRule: (failingCall: number) => FailureRule,
 ) {
-  const { callCount } = await runWithFailures(commandName);
+  const { callCount } = await runCommandWithFailures(commandName);
   const outcomes = [];
   for (let failingCall = 1; failingCall <= callCount; failingCall++) {
-    outcomes.push(await runWithFailures(commandName, createRule(failingCall)));
+    outcomes.push(await runCommandWithFailures(commandName, createRule(failingCall)));
   }
   return outcomes;
 }
 
-function getStoredState({ restartedState, dataset }: Awaited<ReturnType<typeof runWithFailures>>) {
+function getStoredState({
+  restartedState,
+  dataset,
+}: Awaited<ReturnType<typeof runCommandWithFailures>>) {
   return { restartedState, dataset };
 }
 
-const failOneCall = (failingCall: number) => (callNumber: number) => callNumber === failingCall;
-const killProcess = (failingCall: number) => (callNumber: number) => callNumber >= failingCall;
+function createSingleFailureRule(failingCall: number): FailureRule {
+  return (callNumber) => callNumber === failingCall;
+}
+
+/** A killed process completes no call from `failingCall` on. */
+function createProcessKillRule(failingCall: number): FailureRule {
+  return (callNumber) => callNumber >= failingCall;
+}
 
 describe.each(Object.keys(COMMANDS))('%s', (commandName) => {
   test('changes the stored state when no call fails', async () => {
-    const oldState = getStoredState(await runWithFailures(null));
-    expect(getStoredState(await runWithFailures(commandName))).not.toEqual(oldState);
+    const oldState = getStoredState(await runCommandWithFailures(null));
+    expect(getStoredState(await runCommandWithFailures(commandName))).not.toEqual(oldState);
   });
 
   test.each([
-    ['one failed call', failOneCall],
-    ['a killed process', killProcess],
+    ['one failed call', createSingleFailureRule],
+    ['a killed process', createProcessKillRule],
   ])('a restart after %s finds the whole old or the whole new state', async (_name, createRule) => {
-    const wholeStates = [await runWithFailures(null), await runWithFailures(commandName)].map(
-      getStoredState,
-    );
-    for (const outcome of await runWithEachCallFailing(commandName, createRule)) {
+    const wholeStates = [
+      await runCommandWithFailures(null),
+      await runCommandWithFailures(commandName),
+    ].map(getStoredState);
+    for (const outcome of await listFailureOutcomes(commandName, createRule)) {
       expect(wholeStates).toContainEqual(getStoredState(outcome));
     }
   });
 
   test('after one failed call, the app shows what is stored', async () => {
-    for (const { liveState, restartedState } of await runWithEachCallFailing(
-      commandName,
-      failOneCall,
-    )) {
+    const outcomes = await listFailureOutcomes(commandName, createSingleFailureRule);
+    for (const { liveState, restartedState } of outcomes) {
       expect(liveState).toEqual(restartedState);
     }
   });

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { Scene } from '../scene';
 import {
+  openScreen,
   openTab,
   pressButton,
   scrollToText,
@@ -10,14 +11,8 @@ import {
   typeInField,
 } from '../steps';
 
-async function openHelper(page: Page, name: RegExp): Promise<void> {
-  await openTab(page, 'Helpers');
-  await pressButton(page, name);
-}
-
 async function openClosePeriod(page: Page, name: RegExp): Promise<void> {
-  await openHelper(page, name);
-  await pressButton(page, 'Close period');
+  await openScreen(page, 'Helpers', name, 'Close period');
 }
 
 async function openArchivedHelper(page: Page): Promise<void> {
@@ -27,20 +22,27 @@ async function openArchivedHelper(page: Page): Promise<void> {
 }
 
 export const scenes: Scene[] = [
-  { name: 'helper-detail', sample: 'household', prepare: (page) => openHelper(page, /^Asha/) },
-  { name: 'helper-detail-due', sample: 'household', prepare: (page) => openHelper(page, /^Meena/) },
+  {
+    name: 'helper-detail',
+    sample: 'household',
+    prepare: (page) => openScreen(page, 'Helpers', /^Asha/),
+  },
+  {
+    name: 'helper-detail-due',
+    sample: 'household',
+    prepare: (page) => openScreen(page, 'Helpers', /^Meena/),
+  },
   { name: 'helper-detail-archived', sample: 'household', prepare: openArchivedHelper },
   {
     name: 'helper-detail-extremes',
     sample: 'extremes',
-    prepare: (page) => openHelper(page, /^Ana/),
+    prepare: (page) => openScreen(page, 'Helpers', /^Ana/),
   },
   {
     name: 'adjustment-form',
     sample: 'household',
     prepare: async (page) => {
-      await openHelper(page, /^Ramesh/);
-      await pressButton(page, 'Add adjustment');
+      await openScreen(page, 'Helpers', /^Ramesh/, 'Add adjustment');
       await typeInField(page, 'Amount', '5,000');
       await selectOption(page, 'In instalments');
       await pressButton(page, 'Save');
@@ -50,9 +52,7 @@ export const scenes: Scene[] = [
     name: 'adjustment-statement',
     sample: 'household',
     prepare: async (page) => {
-      await openHelper(page, /^Asha/);
-      await pressButton(page, /^School fees/);
-      await pressButton(page, 'Record repayment');
+      await openScreen(page, 'Helpers', /^Asha/, /^School fees/, 'Record repayment');
       await typeInField(page, 'Amount', '500');
       await pressButton(page, 'Save');
     },
@@ -60,10 +60,7 @@ export const scenes: Scene[] = [
   {
     name: 'adjustment-statement-extremes',
     sample: 'extremes',
-    prepare: async (page) => {
-      await openHelper(page, /^Ana/);
-      await pressButton(page, /Advance, 10 Apr/);
-    },
+    prepare: (page) => openScreen(page, 'Helpers', /^Ana/, /Advance, 10 Apr/),
   },
   { name: 'close-period', sample: 'household', prepare: (page) => openClosePeriod(page, /^Asha/) },
   {
@@ -107,28 +104,17 @@ export const scenes: Scene[] = [
   {
     name: 'salary-record',
     sample: 'household',
-    prepare: async (page) => {
-      await openHelper(page, /^Meena/);
-      await pressButton(page, /^8–14 Jun/);
-    },
+    prepare: (page) => openScreen(page, 'Helpers', /^Meena/, /^8–14 Jun/),
   },
   {
     name: 'salary-record-reopen',
     sample: 'household',
-    prepare: async (page) => {
-      await openHelper(page, /^Asha/);
-      await pressButton(page, /^May 2026/);
-      await pressButton(page, 'Reopen');
-    },
+    prepare: (page) => openScreen(page, 'Helpers', /^Asha/, /^May 2026/, 'Reopen'),
   },
   {
     name: 'salary-record-payment',
     sample: 'household',
-    prepare: async (page) => {
-      await openHelper(page, /^Meena/);
-      await pressButton(page, 'See unpaid records');
-      await pressButton(page, /^8–14 Jun/);
-      await pressButton(page, 'Record payment');
-    },
+    prepare: (page) =>
+      openScreen(page, 'Helpers', /^Meena/, 'See unpaid records', /^8–14 Jun/, 'Record payment'),
   },
 ];

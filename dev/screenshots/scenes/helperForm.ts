@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { Scene } from '../scene';
 import {
+  openScreen,
   openTab,
   pressButton,
   scrollToText,
@@ -11,8 +12,7 @@ import {
 } from '../steps';
 
 async function openNewForm(page: Page): Promise<void> {
-  await openTab(page, 'Helpers');
-  await pressButton(page, 'Add a helper');
+  await openScreen(page, 'Helpers', 'Add a helper');
 }
 
 async function openEditForm(page: Page, name: RegExp): Promise<void> {

@@ -1,21 +1,16 @@
 import type { Page } from 'playwright-core';
 
 import type { Scene } from '../scene';
-import { openTab, pressButton, scrollToText, selectOption } from '../steps';
-
-async function openReports(page: Page, ...buttonNames: (string | RegExp)[]): Promise<void> {
-  await openTab(page, 'Reports');
-  for (const buttonName of buttonNames) await pressButton(page, buttonName);
-}
+import { openScreen, openTab, pressButton, scrollToText, selectOption } from '../steps';
 
 async function openHelperReport(page: Page, helperName: RegExp): Promise<void> {
-  await openReports(page, /^Report for/);
+  await openScreen(page, 'Reports', /^Report for/);
   await selectOption(page, helperName);
 }
 
 export const scenes: Scene[] = [
-  { name: 'reports-empty', prepare: openReports },
-  { name: 'reports', sample: 'household', prepare: openReports },
+  { name: 'reports-empty', prepare: (page) => openTab(page, 'Reports') },
+  { name: 'reports', sample: 'household', prepare: (page) => openTab(page, 'Reports') },
   {
     name: 'reports-breakdown',
     sample: 'household',
@@ -24,23 +19,31 @@ export const scenes: Scene[] = [
       await scrollToText(page, 'Payable days');
     },
   },
-  { name: 'reports-dates', sample: 'household', prepare: (page) => openReports(page, 'Dates') },
+  {
+    name: 'reports-dates',
+    sample: 'household',
+    prepare: (page) => openScreen(page, 'Reports', 'Dates'),
+  },
   { name: 'reports-due', sample: 'household', prepare: (page) => pressButton(page, /^Pay due/) },
-  { name: 'reports-share', sample: 'household', prepare: (page) => openReports(page, 'Share') },
+  {
+    name: 'reports-share',
+    sample: 'household',
+    prepare: (page) => openScreen(page, 'Reports', 'Share'),
+  },
   {
     name: 'reports-unmarked',
     sample: 'household',
-    prepare: (page) => openReports(page, 'Review unmarked days'),
+    prepare: (page) => openScreen(page, 'Reports', 'Review unmarked days'),
   },
   {
     name: 'reports-locations',
     sample: 'manager',
     prepare: async (page) => {
-      await openReports(page, 'Previous month');
+      await openScreen(page, 'Reports', 'Previous month');
       await scrollToText(page, 'Saved records');
     },
   },
-  { name: 'reports-extremes', sample: 'extremes', prepare: openReports },
+  { name: 'reports-extremes', sample: 'extremes', prepare: (page) => openTab(page, 'Reports') },
   {
     name: 'reports-extremes-breakdown',
     sample: 'extremes',
@@ -52,21 +55,21 @@ export const scenes: Scene[] = [
   {
     name: 'saved-records',
     sample: 'household',
-    prepare: (page) => openReports(page, /^Saved records/),
+    prepare: (page) => openScreen(page, 'Reports', /^Saved records/),
   },
   {
     name: 'payday',
     sample: 'manager',
-    prepare: (page) => openReports(page, 'Pay due', 'Close & save'),
+    prepare: (page) => openScreen(page, 'Reports', 'Pay due', 'Close & save'),
   },
   {
     name: 'payday-warnings',
     sample: 'household',
-    prepare: (page) => openReports(page, 'Close & save'),
+    prepare: (page) => openScreen(page, 'Reports', 'Close & save'),
   },
   {
     name: 'payday-closed',
     sample: 'manager',
-    prepare: (page) => openReports(page, 'Pay due', 'Close & save', /^Close & save \d+/),
+    prepare: (page) => openScreen(page, 'Reports', 'Pay due', 'Close & save', /^Close & save \d+/),
   },
 ];

@@ -4,6 +4,7 @@ import {
   createEntries,
   createHelper,
   createPayment,
+  createSalaryAllocation,
   createSalaryRecord,
   unwrapResult,
 } from '../../../test/builders';
@@ -65,9 +66,7 @@ test('accepts the same period for two helpers', () => {
 });
 
 test('accepts a partly applied deduction', () => {
-  const allocations = [
-    { kind: 'salary', salaryRecordId: 'record-1', date: '2026-06-30', amount: 400_00 },
-  ];
+  const allocations = [createSalaryAllocation(400_00)];
   const text = createBackupText({
     adjustments: [createAdjustment({ kind: 'deduction', allocations })],
     salaryRecords: [createSalaryRecord({ gross: 400_00, deductions: 400_00 })],

@@ -6,6 +6,8 @@ import {
   createEntries,
   createHelper,
   createPayment,
+  createRepayment,
+  createSalaryAllocation,
   createSalaryRecord,
   createSettings,
   HELPER_ID,
@@ -16,13 +18,6 @@ import { parseBackup } from './parseBackup';
 
 const [ENTRY] = createEntries('present', '2026-06-03');
 const DAY_NOTE = { helperId: HELPER_ID, date: '2026-06-03', note: 'Called in' };
-const ALLOCATION = {
-  kind: 'salary',
-  salaryRecordId: 'record-1',
-  date: '2026-06-30',
-  amount: 400_00,
-};
-const REPAYMENT = { ...ALLOCATION, kind: 'repayment', salaryRecordId: null };
 
 function getTextError(text) {
   return parseBackup(encodeText(text)).error;
@@ -75,7 +70,7 @@ describe('the file', () => {
   test('with any one byte changed is accepted or described, never thrown', () => {
     const text = createBackupText({
       attendanceEntries: [ENTRY],
-      adjustments: [createAdjustment({ allocations: [ALLOCATION] })],
+      adjustments: [createAdjustment({ allocations: [createSalaryAllocation(400_00)] })],
       salaryRecords: [createSalaryRecord()],
       payments: [createPayment()],
     });
@@ -189,7 +184,7 @@ describe('a record', () => {
   ])('cannot be allocated to %s salary record', (_kind, salaryRecords) => {
     const error = getBackupError({
       helpers: [createHelper(), createHelper({ id: 'helper-2' })],
-      adjustments: [createAdjustment({ allocations: [ALLOCATION] })],
+      adjustments: [createAdjustment({ allocations: [createSalaryAllocation(400_00)] })],
       salaryRecords,
     });
     expect(error.code).toBe('backupSalaryRecordMissing');
@@ -220,7 +215,9 @@ describe('a record', () => {
     ['a state', { state: 'settled' }],
     ['an amount', { amount: 300_00, state: 'settled' }],
   ])('cannot have %s that contradicts its repayment of 400.00', (_field, changes) => {
-    const adjustments = [{ ...createAdjustment({ allocations: [REPAYMENT] }), ...changes }];
+    const adjustments = [
+      { ...createAdjustment({ allocations: [createRepayment(400_00)] }), ...changes },
+    ];
     expect(getBackupError({ adjustments }).code).toBe('backupRecoveredMismatch');
   });
 });

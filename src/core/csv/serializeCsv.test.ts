@@ -1,7 +1,5 @@
-import { INDIAN_LOCALE } from '../../../test/builders';
+import { DECIMAL_COMMA_LOCALE, INDIAN_LOCALE } from '../../../test/builders';
 import { serializeCsv } from './serializeCsv';
-
-const DECIMAL_COMMA_LOCALE = { ...INDIAN_LOCALE, decimalSeparator: ',', groupSeparator: '.' };
 
 function serializeRow(cells, locale = INDIAN_LOCALE) {
   return serializeCsv([cells], locale).replace('\ufeff', '');

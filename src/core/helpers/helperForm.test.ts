@@ -1,7 +1,5 @@
-import { createHelper, INDIAN_LOCALE } from '../../../test/builders';
+import { createHelper, DECIMAL_COMMA_LOCALE, INDIAN_LOCALE } from '../../../test/builders';
 import { convertToFormValues, createHelperFormSchema, createNewHelperValues } from './helperForm';
-
-const COMMA_LOCALE = { ...INDIAN_LOCALE, decimalSeparator: ',', groupSeparator: '.' };
 
 function parseForm(typedValues) {
   const defaults = createNewHelperValues('helper-1', [], '2026-06-01', INDIAN_LOCALE);
@@ -80,8 +78,12 @@ test('ignores the text of hidden fields', () => {
 test.each([
   ['INR', INDIAN_LOCALE, { sundayPremiumType: 'multiplier', sundayPremiumValue: 1.15 }],
   ['JPY', INDIAN_LOCALE, { sundayPremiumType: 'fixedExtra', sundayPremiumValue: 0 }],
-  ['EUR', COMMA_LOCALE, { payType: 'monthly', paidLeavePerMonth: 2, recoveryLimitPercent: 0 }],
-  ['KWD', COMMA_LOCALE, { sundayPremiumType: 'fixedExtra', sundayPremiumValue: 1500 }],
+  [
+    'EUR',
+    DECIMAL_COMMA_LOCALE,
+    { payType: 'monthly', paidLeavePerMonth: 2, recoveryLimitPercent: 0 },
+  ],
+  ['KWD', DECIMAL_COMMA_LOCALE, { sundayPremiumType: 'fixedExtra', sundayPremiumValue: 1500 }],
 ])('an unedited form in %s gives back the same helper', (currency, locale, terms) => {
   const helper = createHelper({ rate: 1_234_567, ...terms });
   const values = convertToFormValues(helper, currency, locale);

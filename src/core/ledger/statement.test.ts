@@ -1,16 +1,19 @@
-import { createAdjustment, createSalaryRecord, HELPER_ID, JUNE } from '../../../test/builders';
-import { createEmptyLedger } from './ledger';
+import {
+  createAdjustment,
+  createLedger,
+  createRepayment,
+  createSalaryAllocation,
+  createSalaryRecord,
+  JUNE,
+} from '../../../test/builders';
 import { buildStatement } from './statement';
 
 // The repayment was recorded after the close, with an earlier date.
 const ADVANCE = createAdjustment({
   amount: 1000_00,
-  allocations: [
-    { kind: 'salary', salaryRecordId: 'record-1', date: '2026-06-30', amount: 300_00 },
-    { kind: 'repayment', salaryRecordId: null, date: '2026-06-10', amount: 100_00 },
-  ],
+  allocations: [createSalaryAllocation(300_00), createRepayment(100_00, '2026-06-10')],
 });
-const LEDGER = { ...createEmptyLedger(HELPER_ID), salaryRecords: [createSalaryRecord()] };
+const LEDGER = createLedger({ salaryRecords: [createSalaryRecord()] });
 
 test('the balance runs in date order', () => {
   expect(buildStatement(LEDGER, ADVANCE).map((line) => line.balanceAfter)).toEqual([

@@ -4,6 +4,7 @@ import {
   createAdjustment,
   createDataset,
   createHelper,
+  createRepayment,
   unwrapResult,
 } from '../../../test/builders';
 import { sumBy } from '../collections';
@@ -15,23 +16,18 @@ function planChange(currency, records) {
   return planCurrencyChange(createDataset({ helpers: [createHelper()], ...records }), currency);
 }
 
-function rescaleHelper(currency, overrides) {
+function getRescaledHelper(currency, overrides) {
   const plan = planChange(currency, { helpers: [createHelper(overrides)] });
   return unwrapResult(plan).newData.helpers[0];
 }
 
-function rescaleAdjustment(currency, overrides) {
+function getRescaledAdjustment(currency, overrides) {
   const plan = planChange(currency, { adjustments: [createAdjustment(overrides)] });
   return unwrapResult(plan).newData.adjustments[0];
 }
 
 function createRepayments(amounts) {
-  return amounts.map((amount) => ({
-    kind: 'repayment',
-    salaryRecordId: null,
-    date: '2026-06-10',
-    amount,
-  }));
+  return amounts.map((amount) => createRepayment(amount));
 }
 
 describe('pay terms', () => {
@@ -39,24 +35,24 @@ describe('pay terms', () => {
     ['JPY', 500],
     ['KWD', 500_000],
   ])('a rate of INR 500.00 keeps its face value in %s', (currency, expected) => {
-    expect(rescaleHelper(currency, { rate: 500_00 }).rate).toBe(expected);
+    expect(getRescaledHelper(currency, { rate: 500_00 }).rate).toBe(expected);
   });
 
   test('a fixed Sunday extra is rescaled', () => {
     const terms = { sundayPremiumType: 'fixedExtra', sundayPremiumValue: 100_00 };
-    expect(rescaleHelper('JPY', terms).sundayPremiumValue).toBe(100);
+    expect(getRescaledHelper('JPY', terms).sundayPremiumValue).toBe(100);
   });
 
   test('a Sunday multiplier is not rescaled', () => {
     const terms = { sundayPremiumType: 'multiplier', sundayPremiumValue: 1.5 };
-    expect(rescaleHelper('KWD', terms).sundayPremiumValue).toBe(1.5);
+    expect(getRescaledHelper('KWD', terms).sundayPremiumValue).toBe(1.5);
   });
 
   test('earlier pay terms are rescaled', () => {
     const previousPayTerms = [
       { rate: 400_00, sundayPremiumType: 'fixedExtra', sundayPremiumValue: 50_00 },
     ];
-    expect(rescaleHelper('JPY', { previousPayTerms }).previousPayTerms).toMatchObject([
+    expect(getRescaledHelper('JPY', { previousPayTerms }).previousPayTerms).toMatchObject([
       { rate: 400, sundayPremiumValue: 50 },
     ]);
   });
@@ -79,7 +75,7 @@ describe('adjustments', () => {
       instalment: 500_00,
       allocations: createRepayments([1000_00]),
     };
-    expect(rescaleAdjustment('JPY', advance)).toMatchObject({
+    expect(getRescaledAdjustment('JPY', advance)).toMatchObject({
       amount: 3000,
       instalment: 500,
       recovered: 1000,
@@ -93,13 +89,16 @@ describe('adjustments', () => {
     'a settled advance stays settled when each repayment would round %s',
     (_direction, amounts) => {
       const advance = { amount: 100_00, allocations: createRepayments(amounts) };
-      expect(rescaleAdjustment('JPY', advance)).toMatchObject({ recovered: 100, state: 'settled' });
+      expect(getRescaledAdjustment('JPY', advance)).toMatchObject({
+        recovered: 100,
+        state: 'settled',
+      });
     },
   );
 
   test('a balance of 0.30 does not round to zero', () => {
     const advance = { amount: 100_00, allocations: createRepayments([99_70]) };
-    expect(getRemainingBalance(rescaleAdjustment('JPY', advance))).toBe(1);
+    expect(getRemainingBalance(getRescaledAdjustment('JPY', advance))).toBe(1);
   });
 
   test('an amount that would pass the maximum refuses the change', () => {
@@ -111,7 +110,10 @@ describe('adjustments', () => {
     const amountsArbitrary = fc.array(fc.integer({ min: 1, max: 300 }), { minLength: 1 });
     const property = fc.property(amountsArbitrary, fc.nat(100), (amounts, balance) => {
       const amount = sumBy(amounts, Number) + balance;
-      const advance = rescaleAdjustment('JPY', { amount, allocations: createRepayments(amounts) });
+      const advance = getRescaledAdjustment('JPY', {
+        amount,
+        allocations: createRepayments(amounts),
+      });
       const newAmounts = [
         getRemainingBalance(advance),
         ...advance.allocations.map((item) => item.amount),

@@ -1,13 +1,13 @@
 import { createPayslipSource, DOCUMENT_OPTIONS } from '../../../test/payslipSources';
 import { buildSummarySheet } from './buildSummarySheet';
 
-function createSourceAt(location, options = {}) {
+function createLocatedSource(location, options = {}) {
   return createPayslipSource({ helper: { id: `helper-at-${location}`, location }, ...options });
 }
 
 test('spellings of one location share a total', () => {
   const { groups } = buildSummarySheet(
-    [createSourceAt('Flat 2'), createSourceAt('flat 2')],
+    [createLocatedSource('Flat 2'), createLocatedSource('flat 2')],
     DOCUMENT_OPTIONS,
   );
 
@@ -15,7 +15,11 @@ test('spellings of one location share a total', () => {
 });
 
 test('locations are in natural order, with no location last', () => {
-  const sources = [createSourceAt(null), createSourceAt('Flat 10'), createSourceAt('Flat 2')];
+  const sources = [
+    createLocatedSource(null),
+    createLocatedSource('Flat 10'),
+    createLocatedSource('Flat 2'),
+  ];
 
   const { groups } = buildSummarySheet(sources, DOCUMENT_OPTIONS);
 
@@ -24,9 +28,9 @@ test('locations are in natural order, with no location last', () => {
 
 test('each currency has its own total', () => {
   const sources = [
-    createSourceAt('Shop'),
-    createSourceAt('shop', { currency: 'EUR' }),
-    createSourceAt('SHOP'),
+    createLocatedSource('Shop'),
+    createLocatedSource('shop', { currency: 'EUR' }),
+    createLocatedSource('SHOP'),
   ];
 
   expect(buildSummarySheet(sources, DOCUMENT_OPTIONS).groups[0].totals).toEqual([
@@ -37,7 +41,7 @@ test('each currency has its own total', () => {
 
 test('a sheet of open periods has one provisional notice', () => {
   const sheet = buildSummarySheet(
-    [createSourceAt('Shop'), createSourceAt('Yard')],
+    [createLocatedSource('Shop'), createLocatedSource('Yard')],
     DOCUMENT_OPTIONS,
   );
 

@@ -4,7 +4,7 @@ import type { Adjustment, Helper } from '../schema';
 import type { RecoveryChoices } from './allocateAdjustments';
 
 /** June with one day worked, so that gross is the helper's rate: 1,000.00 unless overridden. */
-function calculateWithAdjustments(
+function calculateAdjustedSalary(
   adjustments: Partial<Adjustment>[],
   helper: Partial<Helper> = {},
   choices: RecoveryChoices = {},
@@ -21,7 +21,7 @@ function calculateWithAdjustments(
 
 describe('order and caps', () => {
   test('net is gross plus bonuses, less deductions and recovery', () => {
-    const salary = calculateWithAdjustments([
+    const salary = calculateAdjustedSalary([
       { kind: 'bonus', amount: 300_00 },
       { kind: 'deduction', amount: 50_00 },
       { kind: 'advance', amount: 200_00 },
@@ -30,7 +30,7 @@ describe('order and caps', () => {
   });
 
   test('deductions come before advances and stop at zero', () => {
-    const salary = calculateWithAdjustments([
+    const salary = calculateAdjustedSalary([
       { kind: 'advance', amount: 200_00 },
       { kind: 'deduction', amount: 1500_00 },
     ]);
@@ -43,11 +43,11 @@ describe('order and caps', () => {
   });
 
   test('what cannot be recovered stays as the advance balance', () => {
-    expect(calculateWithAdjustments([{ amount: 1500_00 }]).advanceBalance).toBe(500_00);
+    expect(calculateAdjustedSalary([{ amount: 1500_00 }]).advanceBalance).toBe(500_00);
   });
 
   test('a bonus goes toward an advance too', () => {
-    const salary = calculateWithAdjustments([
+    const salary = calculateAdjustedSalary([
       { amount: 1500_00 },
       { kind: 'bonus', amount: 200_00 },
     ]);
@@ -55,7 +55,7 @@ describe('order and caps', () => {
   });
 
   test('the oldest advance is recovered first', () => {
-    const salary = calculateWithAdjustments([
+    const salary = calculateAdjustedSalary([
       { id: 'newer', date: '2026-06-10' },
       { id: 'older', date: '2026-06-02' },
     ]);
@@ -63,23 +63,23 @@ describe('order and caps', () => {
   });
 
   test('equal dates go in creation order', () => {
-    const salary = calculateWithAdjustments([{ id: 'z' }, { id: 'a' }]);
+    const salary = calculateAdjustedSalary([{ id: 'z' }, { id: 'a' }]);
     expect(salary.appliedAdjustments).toMatchObject([{ adjustment: { id: 'z' } }]);
   });
 
   test('the recovery limit caps recovery at its share of gross', () => {
     const helper = { rate: 9000_00, recoveryLimitPercent: 20 };
-    expect(calculateWithAdjustments([{ amount: 5000_00 }], helper).advanceRecovered).toBe(1800_00);
+    expect(calculateAdjustedSalary([{ amount: 5000_00 }], helper).advanceRecovered).toBe(1800_00);
   });
 
   test('the recovery limit rounds down', () => {
     const helper = { rate: 99, recoveryLimitPercent: 50 };
-    expect(calculateWithAdjustments([{}], helper).advanceRecovered).toBe(49);
+    expect(calculateAdjustedSalary([{}], helper).advanceRecovered).toBe(49);
   });
 
   test('several advances share one recovery limit', () => {
     const advances = [{ id: 'first', amount: 150_00 }, { id: 'second' }];
-    expect(calculateWithAdjustments(advances, { recoveryLimitPercent: 20 }).advanceRecovered).toBe(
+    expect(calculateAdjustedSalary(advances, { recoveryLimitPercent: 20 }).advanceRecovered).toBe(
       200_00,
     );
   });
@@ -87,17 +87,17 @@ describe('order and caps', () => {
 
 describe('dates', () => {
   test('an open bonus dated in May is paid with June', () => {
-    expect(calculateWithAdjustments([{ kind: 'bonus', date: '2026-05-20' }]).bonuses).toBe(1000_00);
+    expect(calculateAdjustedSalary([{ kind: 'bonus', date: '2026-05-20' }]).bonuses).toBe(1000_00);
   });
 
   test('an advance dated 3 July is listed but not taken from June', () => {
-    const salary = calculateWithAdjustments([{ date: '2026-07-03' }]);
+    const salary = calculateAdjustedSalary([{ date: '2026-07-03' }]);
     expect(salary).toMatchObject({ advanceRecovered: 0, laterAdvances: [{ date: '2026-07-03' }] });
   });
 
   test('a later advance is recovered when it is included', () => {
     const advance = { id: 'july', date: '2026-07-03', amount: 400_00 };
-    const salary = calculateWithAdjustments([advance], {}, { includedAdvanceIds: ['july'] });
+    const salary = calculateAdjustedSalary([advance], {}, { includedAdvanceIds: ['july'] });
     expect(salary.advanceRecovered).toBe(400_00);
   });
 });
@@ -107,23 +107,23 @@ describe('final settlement', () => {
 
   test('takes an adjustment dated after the last working day', () => {
     const bonus = { kind: 'bonus', date: '2026-07-03' } as const;
-    expect(calculateWithAdjustments([bonus], leavingHelper).bonuses).toBe(1000_00);
+    expect(calculateAdjustedSalary([bonus], leavingHelper).bonuses).toBe(1000_00);
   });
 
   test('proposes the whole balance of an instalment advance', () => {
     const advance = { amount: 800_00, recovery: 'instalment', instalment: 100_00 } as const;
-    expect(calculateWithAdjustments([advance], leavingHelper).advanceRecovered).toBe(800_00);
+    expect(calculateAdjustedSalary([advance], leavingHelper).advanceRecovered).toBe(800_00);
   });
 
   test('is not a period that ends before the last working day', () => {
-    expect(calculateWithAdjustments([], { endDate: '2026-07-01' }).isFinalSettlement).toBe(false);
+    expect(calculateAdjustedSalary([], { endDate: '2026-07-01' }).isFinalSettlement).toBe(false);
   });
 });
 
 test.each([0, 250_00])('a recovery can be set to %d for one payday', (amount) => {
   const advance = { id: 'loan', recovery: 'instalment', instalment: 100_00 } as const;
   const recoveryOverrides = new Map([['loan', amount]]);
-  expect(calculateWithAdjustments([advance], {}, { recoveryOverrides }).advanceRecovered).toBe(
+  expect(calculateAdjustedSalary([advance], {}, { recoveryOverrides }).advanceRecovered).toBe(
     amount,
   );
 });

@@ -10,7 +10,7 @@ import {
   readStoredDataset,
   type TestOptions,
 } from '../../../test/createTestRuntime';
-import { isWriteCall } from '../../../test/fakes/createMemoryKeyValueStore';
+import { failNthWrite, isWriteCall } from '../../../test/fakes/createMemoryKeyValueStore';
 import { getDayStatus } from '../../core/attendance/attendanceDay';
 import type { Runtime } from '../runtime';
 import { cycleAttendanceStatus, saveAttendanceDetails, setAttendanceStatus } from './attendance';
@@ -28,7 +28,8 @@ function getStatus(runtime: Runtime, date = TODAY) {
   return getDayStatus(runtime.dataStore.getState().attendanceDays.get(date), HELPER_ID);
 }
 
-function cycleRapidly(runtime: Runtime, tapCount: number) {
+/** Starts all `tapCount` commands before the first one finishes. */
+function cycleStatus(runtime: Runtime, tapCount: number) {
   return Promise.all(
     Array.from({ length: tapCount }, () => cycleAttendanceStatus(runtime, HELPER_DAY)),
   );
@@ -42,14 +43,14 @@ describe('one day', () => {
     [4, 'unmarked'],
   ])('%d rapid taps give %s', async (tapCount, expectedStatus) => {
     const runtime = await createRuntime();
-    await cycleRapidly(runtime, tapCount);
+    await cycleStatus(runtime, tapCount);
     expect(getStatus(runtime)).toBe(expectedStatus);
   });
 
   test('a tap is one write of one attendance key', async () => {
     const runtime = await createRuntime();
     runtime.services.keyValueStore.calls.length = 0;
-    await cycleRapidly(runtime, 1);
+    await cycleStatus(runtime, 1);
     expect(runtime.services.keyValueStore.calls).toEqual([
       { method: 'setMany', keys: [expect.stringMatching(/\/attendance\/2026-06-30$/)] },
     ]);
@@ -57,23 +58,22 @@ describe('one day', () => {
 
   test('a failed write amid three rapid taps loses only that tap', async () => {
     const runtime = await createRuntime();
-    let writeCount = 0;
-    runtime.services.keyValueStore.shouldFail = (call) => isWriteCall(call) && ++writeCount === 2;
-    await cycleRapidly(runtime, 3);
+    failNthWrite(runtime.services.keyValueStore, 2);
+    await cycleStatus(runtime, 3);
     expect(getStatus(runtime)).toBe('absent');
   });
 
   test('a failed write shows the error toast', async () => {
     const runtime = await createRuntime();
     runtime.services.keyValueStore.shouldFail = isWriteCall;
-    await cycleRapidly(runtime, 1);
+    await cycleStatus(runtime, 1);
     expect(runtime.toastStore.getState().toast?.message).toContain("Couldn't save");
   });
 
   test('a note survives a whole cycle', async () => {
     const runtime = await createRuntime();
     await saveAttendanceDetails(runtime, { ...HELPER_DAY, status: 'present', note: 'Came late' });
-    await cycleRapidly(runtime, 4);
+    await cycleStatus(runtime, 4);
     expect(await readStoredDataset(runtime.services)).toMatchObject({
       attendanceEntries: [{ status: 'present', note: 'Came late' }],
       dayNotes: [],

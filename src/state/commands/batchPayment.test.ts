@@ -1,6 +1,7 @@
 import { createHelper, createPayment, createSalaryRecord, HELPER_ID } from '../../../test/builders';
 import { createTestRuntime, readStoredDataset } from '../../../test/createTestRuntime';
 import { isWriteCall } from '../../../test/fakes/createMemoryKeyValueStore';
+import { getLedger } from '../../../test/ledgerSteps';
 import { recordDuePayments } from './batchPayment';
 
 const TRANSFER = { paymentMethod: 'bankTransfer', date: '2026-08-01' };
@@ -61,5 +62,5 @@ test('a failed write leaves the loaded payments unchanged', async () => {
 
   await recordDuePayments(runtime, [HELPER_ID], TRANSFER);
 
-  expect(runtime.dataStore.getState().ledgers.get(HELPER_ID).payments).toHaveLength(1);
+  expect(getLedger(runtime).payments).toHaveLength(1);
 });

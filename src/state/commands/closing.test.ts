@@ -8,7 +8,7 @@ import {
 } from '../../../test/builders';
 import { createTestRuntime, type TestOptions } from '../../../test/createTestRuntime';
 import { closeDates, getLedger, reopenRecord } from '../../../test/ledgerSteps';
-import { isWriteCall } from '../../../test/fakes/createMemoryKeyValueStore';
+import { failNthWrite } from '../../../test/fakes/createMemoryKeyValueStore';
 import { getRemainingBalance } from '../../core/ledger/adjustments';
 import { closePeriod, closePeriods } from './closing';
 
@@ -125,20 +125,19 @@ describe('closePeriods for 600 helpers, which takes two writes', () => {
   );
   const requests = helpers.map(({ id }) => ({ helperId: id, period: JUNE }));
 
-  async function closeWithSecondWriteFailing() {
+  async function closePeriodsWithSecondWriteFailing() {
     const runtime = await createTestRuntime({ helpers });
-    let writeCount = 0;
-    runtime.services.keyValueStore.shouldFail = (call) => isWriteCall(call) && ++writeCount === 2;
+    failNthWrite(runtime.services.keyValueStore, 2);
     return { runtime, outcome: unwrapResult(await closePeriods(runtime, requests)) };
   }
 
   test('reports the helpers of a failed write', async () => {
-    const { outcome } = await closeWithSecondWriteFailing();
+    const { outcome } = await closePeriodsWithSecondWriteFailing();
     expect([outcome.salaryRecords.length, outcome.failures.length]).toEqual([449, 151]);
   });
 
   test('a retry closes only the helpers that failed', async () => {
-    const { runtime } = await closeWithSecondWriteFailing();
+    const { runtime } = await closePeriodsWithSecondWriteFailing();
     expect(unwrapResult(await closePeriods(runtime, requests)).salaryRecords).toHaveLength(151);
   });
 });

@@ -3,6 +3,7 @@ import {
   createAdjustment,
   createEntries,
   createHelper,
+  createSalaryAllocation,
   createSalaryRecord,
   unwrapResult,
 } from '../../../test/builders';
@@ -17,9 +18,7 @@ const CURRENT_DATA = {
   attendanceEntries: createEntries('present', '2026-06-02', '2026-06-04'),
   adjustments: [
     createAdjustment({
-      allocations: [
-        { kind: 'salary', salaryRecordId: 'record-1', date: '2026-06-30', amount: 1000_00 },
-      ],
+      allocations: [createSalaryAllocation(1000_00)],
     }),
   ],
   salaryRecords: [createSalaryRecord({ gross: 1500_00, advanceRecovered: 1000_00, net: 500_00 })],
@@ -53,7 +52,7 @@ describe('exportBackup', () => {
 });
 
 describe('an export of readable data imports', () => {
-  async function exportWithDamagedValue(keySuffix, records = CURRENT_DATA) {
+  async function exportTruncatedStore(keySuffix, records = CURRENT_DATA) {
     const runtime = await createTestRuntime(records);
     truncateStoredValue(runtime.services.keyValueStore, keySuffix);
     const { dataset } = unwrapResult(await readRecoverableData(runtime));
@@ -62,23 +61,23 @@ describe('an export of readable data imports', () => {
   }
 
   test('every record when only the metadata is damaged', async () => {
-    expect(await exportWithDamagedValue('metadata')).toMatchObject(CURRENT_DATA);
+    expect(await exportTruncatedStore('metadata')).toMatchObject(CURRENT_DATA);
   });
 
   test('the other days when one day is damaged', async () => {
-    const { attendanceEntries } = await exportWithDamagedValue('attendance/2026-06-03');
+    const { attendanceEntries } = await exportTruncatedStore('attendance/2026-06-03');
     expect(attendanceEntries.map(({ date }) => date)).toEqual(['2026-06-02', '2026-06-04']);
   });
 
   test('the history under a placeholder when its helper is damaged', async () => {
-    expect(await exportWithDamagedValue('helpers')).toMatchObject({
+    expect(await exportTruncatedStore('helpers')).toMatchObject({
       ...CURRENT_DATA,
       helpers: [{ name: 'Recovered helper 1', startDate: '2026-06-01' }],
     });
   });
 
   test('an advance as open when the record that recovered it is damaged', async () => {
-    const { adjustments } = await exportWithDamagedValue('salaryRecord/record-1');
+    const { adjustments } = await exportTruncatedStore('salaryRecord/record-1');
     expect(adjustments).toMatchObject([{ recovered: 0, state: 'open' }]);
   });
 
@@ -87,11 +86,11 @@ describe('an export of readable data imports', () => {
       helpers: [createHelper()],
       salaryRecords: [createSalaryRecord({ currency: 'KWD' })],
     };
-    expect((await exportWithDamagedValue('settings', records)).settings.currency).toBe('KWD');
+    expect((await exportTruncatedStore('settings', records)).settings.currency).toBe('KWD');
   });
 
   test('the saved records when their ledger is damaged', async () => {
-    const { salaryRecords } = await exportWithDamagedValue('ledger/helper-1');
+    const { salaryRecords } = await exportTruncatedStore('ledger/helper-1');
     expect(salaryRecords).toMatchObject([{ net: 500_00 }]);
   });
 });

@@ -132,23 +132,23 @@ describe('employment dates', () => {
 describe('restoreHelper', () => {
   const archivedHelper = { ...helper, archived: true, endDate: '2026-06-10' };
 
-  async function restoreOn(returnDate: string, helpers = [archivedHelper]) {
+  async function restoreArchivedHelper(returnDate: string, helpers = [archivedHelper]) {
     const runtime = await createTestRuntime({ helpers });
     return unwrapResult(await restoreHelper(runtime, { helperId: HELPER_ID, returnDate }));
   }
 
   test('records the days away as a gap', async () => {
-    expect((await restoreOn('2026-06-20')).inactiveRanges).toEqual([
+    expect((await restoreArchivedHelper('2026-06-20')).inactiveRanges).toEqual([
       { startDate: '2026-06-11', endDate: '2026-06-19' },
     ]);
   });
 
   test('records no gap for a return on the next day', async () => {
-    expect((await restoreOn('2026-06-11')).inactiveRanges).toEqual([]);
+    expect((await restoreArchivedHelper('2026-06-11')).inactiveRanges).toEqual([]);
   });
 
   test('assigns the next unused colour when the old one is taken', async () => {
-    const restoredHelper = await restoreOn('2026-06-20', [
+    const restoredHelper = await restoreArchivedHelper('2026-06-20', [
       archivedHelper,
       { ...helper, id: 'successor' },
     ]);

@@ -18,7 +18,7 @@ export function createHomeScreen(): HomeScreen {
  * Stores the records in `options`, draws the widgets and closes the app.
  * Returns the services of the next process, which has loaded nothing yet.
  */
-export async function placeWidgets(homeScreen: HomeScreen, options: TestOptions = {}) {
+export async function setUpWidgets(homeScreen: HomeScreen, options: TestOptions = {}) {
   const firstServices = await createSeededServices(options);
   homeScreen.connectServices(firstServices);
   await loadApp(getRuntime(firstServices));

@@ -4,6 +4,8 @@ import {
   createEntries,
   createHelper,
   createPayment,
+  createRepayment,
+  createSalaryAllocation,
   createSalaryRecord,
   HELPER_ID,
 } from './builders';
@@ -12,7 +14,7 @@ export const OTHER_HELPER_ID = 'helper-2';
 export const ARCHIVED_HELPER_ID = 'helper-3';
 
 /** One record of each kind, in the order in which storage returns them. Asha's 1–2 June is closed. */
-export function createRichDataset() {
+export function createFullDataset() {
   const period = { periodStart: '2026-06-01', periodEnd: '2026-06-02' };
   return createDataset({
     helpers: [
@@ -34,8 +36,8 @@ export function createRichDataset() {
     adjustments: [
       createAdjustment({
         allocations: [
-          { kind: 'salary', salaryRecordId: 'record-1', date: '2026-06-02', amount: 400_00 },
-          { kind: 'repayment', salaryRecordId: null, date: '2026-06-03', amount: 100_00 },
+          createSalaryAllocation(400_00, '2026-06-02'),
+          createRepayment(100_00, '2026-06-03'),
         ],
       }),
       createAdjustment({ kind: 'bonus', amount: 50_00 }),
