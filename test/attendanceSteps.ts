@@ -2,15 +2,10 @@
 import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { formatDate } from '../src/core/dates/formatDate';
-import { longPressButton, pressButton } from './steps';
+import { getDayCellName, longPressButton, pressButton } from './steps';
 
 function getChipName(helperName: string) {
   return new RegExp(`^${helperName}: `);
-}
-
-function getDayName(date: string) {
-  return new RegExp(`^${formatDate(date, 'full')}`);
 }
 
 /** Returns the word that the helper's status chip shows. */
@@ -28,11 +23,11 @@ export function openAttendanceSheet(helperName = 'Asha') {
 }
 
 export function getDayCell(date: string) {
-  return screen.getByRole('button', { name: getDayName(date) });
+  return screen.getByRole('button', { name: getDayCellName(date) });
 }
 
 export function pressDayCell(date: string) {
-  return pressButton(getDayName(date));
+  return pressButton(getDayCellName(date));
 }
 
 export function listDotColors(date: string) {

@@ -5,9 +5,9 @@ import { DeviceEventEmitter } from 'react-native';
 import { formatDate } from '../src/core/dates/formatDate';
 import { waitUntilIdle } from './renderApp';
 
-type Name = string | RegExp;
+type TextMatcher = string | RegExp;
 
-async function pressControl(role: string, name: Name) {
+async function pressControl(role: string, name: TextMatcher) {
   await fireEvent.press(screen.getByRole(role, { name, disabled: false }));
   await waitUntilIdle();
 }
@@ -16,29 +16,29 @@ export function openTab(name: string) {
   return pressControl('tab', name);
 }
 
-export function pressButton(name: Name) {
+export function pressButton(name: TextMatcher) {
   return pressControl('button', name);
 }
 
-export function selectOption(name: Name) {
+export function selectOption(name: TextMatcher) {
   return pressControl('radio', name);
 }
 
-export function toggleSwitch(name: Name) {
+export function toggleSwitch(name: TextMatcher) {
   return pressControl('switch', name);
 }
 
-export function toggleCheckbox(name: Name) {
+export function toggleCheckbox(name: TextMatcher) {
   return pressControl('checkbox', name);
 }
 
-export async function longPressButton(name: Name) {
+export async function longPressButton(name: TextMatcher) {
   await fireEvent(screen.getByRole('button', { name }), 'longPress');
   await waitUntilIdle();
 }
 
 /** Delivers both presses before React renders or a promise settles. */
-export async function doublePressButton(name: Name) {
+export async function doublePressButton(name: TextMatcher) {
   const { onClick } = screen.getByRole('button', { name }).props;
   await act(() => {
     onClick({ nativeEvent: {} });
@@ -48,17 +48,21 @@ export async function doublePressButton(name: Name) {
 }
 
 /** Replaces the field's text and leaves the field. */
-export async function typeInField(label: Name, text: string) {
+export async function typeInField(label: TextMatcher, text: string) {
   const input = screen.getByLabelText(label);
   await fireEvent.changeText(input, text);
   await fireEvent(input, 'blur');
   await waitUntilIdle();
 }
 
+export function getDayCellName(date: string) {
+  return new RegExp(`^${formatDate(date, 'full')}`);
+}
+
 /** Opens the date field named `label`, steps to the month of `date` and picks it. */
 export async function pickDate(label: string, date: string) {
   await pressButton(new RegExp(`^${label}: `));
-  const dayName = new RegExp(`^${formatDate(date, 'full')}`);
+  const dayName = getDayCellName(date);
   while (!screen.queryByRole('button', { name: dayName })) {
     const [shownMonth] = screen
       .getByLabelText(/choose month and year$/)

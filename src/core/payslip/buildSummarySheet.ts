@@ -4,8 +4,9 @@ import type { DeviceLocale } from '../locale';
 import { formatDecimal, formatMoney } from '../money/formatMoney';
 import { getCoveredRange } from './coverage';
 import { hasDayCounts } from './dayRows';
+import { groupByLocation } from './groupByLocation';
 import type { DocumentOptions, PayslipSource } from './payslip';
-import { calculateTotals, groupByLocation, type CurrencyTotal } from './totals';
+import { calculateTotals, type CurrencyTotal } from './totals';
 
 export interface SummaryAmounts {
   net: string;

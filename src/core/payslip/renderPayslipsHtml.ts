@@ -1,11 +1,11 @@
 import { buildPayslip } from './buildPayslip';
 import { buildSummarySheet } from './buildSummarySheet';
+import { groupByLocation } from './groupByLocation';
 import { DOCUMENT_STYLES } from './html/documentStyles';
 import { html } from './html/markup';
 import { renderPayslipPage } from './html/renderPayslipPage';
 import { renderSummaryPage } from './html/renderSummaryPage';
 import type { DocumentOptions, PayslipSource } from './payslip';
-import { groupByLocation } from './totals';
 
 /** Returns an A4 document with one payslip a page, after a summary sheet if there are several. */
 export function renderPayslipsHtml(

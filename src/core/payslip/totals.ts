@@ -1,22 +1,14 @@
 import { groupBy, sumBy } from '../collections';
-import { groupHelpersByLocation } from '../helpers/helperLists';
 import { sumByCurrency, type CurrencyAmount } from '../ledger/balances';
 import type { DeviceLocale } from '../locale';
 import { formatMoney } from '../money/formatMoney';
 import type { MinorUnits } from '../schema';
-import { listHelpers } from './coverage';
 import type { PayslipSource } from './payslip';
 
 export interface CurrencyTotal {
   currency: string;
   net: MinorUnits;
   dueAmount: MinorUnits;
-}
-
-export interface SourceGroup<Source extends PayslipSource> {
-  key: string;
-  title: string;
-  sources: Source[];
 }
 
 /** Returns one total per currency: a saved record keeps the currency that it was closed in. */
@@ -51,15 +43,4 @@ export function formatPaymentTotal(
     amount: paymentStatus[field],
   }));
   return formatSum(amounts, locale);
-}
-
-/** Sorts the groups by location, with the helpers that have none last. */
-export function groupByLocation<Source extends PayslipSource>(
-  sources: readonly Source[],
-): SourceGroup<Source>[] {
-  const sourcesByHelperId = groupBy(sources, (source) => source.helper.id);
-  return groupHelpersByLocation(listHelpers(sources)).map(({ key, location, helpers }) => {
-    const groupSources = helpers.flatMap((helper) => sourcesByHelperId.get(helper.id) ?? []);
-    return { key, title: location ?? 'No location', sources: groupSources };
-  });
 }

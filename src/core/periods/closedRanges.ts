@@ -1,12 +1,12 @@
 import { containsDate, getPeriodRange, mergeAdjacentRanges } from '../dates/ranges';
 import type { DateRange, IsoDate, Ledger } from '../schema';
 
-/** What Today needs to know of one helper's saved records, without reading the ledger. */
-export interface HelperClosedRanges {
+/** An index of one helper's saved records, so that Today needs no ledger. */
+interface HelperClosedRanges {
   helperId: string;
   /** Merged, in date order. */
   ranges: DateRange[];
-  /** The newest record's period, whose length tells how often a daily helper is paid. */
+  /** The newest record's period, from which a daily helper's payday interval is inferred. */
   latestPeriod: DateRange;
 }
 

@@ -15,7 +15,7 @@ const DAYS_PER_FORTNIGHT = 14;
 export function getDailyDueDate(helper: Helper, context: PeriodContext): IsoDate {
   const { closedRanges, currentDate } = context;
   const ownPeriod = closedRanges.get(helper.id)?.latestPeriod;
-  const [majorityPeriod] = listMajorityPeriods(context);
+  const majorityPeriod = findMajorityPeriod(context);
   const ownPayday = ownPeriod && findLatestPayday(ownPeriod, currentDate);
   const majorityPayday = majorityPeriod && findLatestPayday(majorityPeriod, currentDate);
 
@@ -26,15 +26,15 @@ export function getDailyDueDate(helper: Helper, context: PeriodContext): IsoDate
   return shiftDate(getMonthRange(getMonth(currentDate)).startDate, -1);
 }
 
-/** Lists the newest periods of the active daily helpers, where more than half of them are equal. */
-const listMajorityPeriods = memoizeByIdentity(
-  ({ helpers, closedRanges }: PeriodContext): DateRange[] => {
+/** Returns the `latestPeriod` that more than half of the active daily helpers share. */
+const findMajorityPeriod = memoizeByIdentity(
+  ({ helpers, closedRanges }: PeriodContext): DateRange | undefined => {
     const dailyHelpers = helpers.filter(
       ({ payType, archived }) => payType === 'daily' && !archived,
     );
     const periods = dailyHelpers.flatMap(({ id }) => closedRanges.get(id)?.latestPeriod ?? []);
     const groups = groupBy(periods, ({ startDate, endDate }) => `${startDate}/${endDate}`);
-    return [...groups.values()].find((group) => group.length > dailyHelpers.length / 2) ?? [];
+    return [...groups.values()].find((group) => group.length > dailyHelpers.length / 2)?.[0];
   },
 );
 

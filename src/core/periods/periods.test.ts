@@ -1,13 +1,12 @@
 import {
   createEntries,
   createHelper,
+  createLedger,
   createSalaryRecord,
-  HELPER_ID,
   JUNE,
 } from '../../../test/builders';
 import { createAttendanceDay } from '../attendance/attendanceDay';
 import { extractPayTerms } from '../helpers/payTerms';
-import { createEmptyLedger } from '../ledger/ledger';
 import type { DateRange, WeekStart } from '../schema';
 import { updateClosedRanges } from './closedRanges';
 import { listDuePeriods, listPeriodsSinceLastClose } from './duePeriods';
@@ -28,9 +27,7 @@ function createContext(
     const [periodStart, periodEnd] = period.split('..').map((date) => `2026-${date}`);
     return createSalaryRecord({ periodStart, periodEnd });
   });
-  const closedRanges = updateClosedRanges(new Map(), [
-    { ...createEmptyLedger(HELPER_ID), salaryRecords },
-  ]);
+  const closedRanges = updateClosedRanges(new Map(), [createLedger({ salaryRecords })]);
   return { helpers: [], closedRanges, weekStart, currentDate: `2026-${currentDate}` };
 }
 

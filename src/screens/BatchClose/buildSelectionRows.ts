@@ -1,5 +1,5 @@
 import { groupBy } from '../../core/collections';
-import { groupByLocation } from '../../core/payslip/totals';
+import { groupByLocation } from '../../core/payslip/groupByLocation';
 import type { OpenReportItem } from '../../core/reports/calculateReport';
 
 /** One checkbox, for a helper, a location or everyone, with the periods that it selects. */

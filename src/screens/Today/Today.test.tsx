@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getChipText, pressStatusChip } from '../../../test/attendanceSteps';
 import { createEntries, createHelper } from '../../../test/builders';
-import { isWriteCall } from '../../../test/fakes/createMemoryKeyValueStore';
+import { failNthWrite, isWriteCall } from '../../../test/fakes/createMemoryKeyValueStore';
 import { renderApp, restartApp, waitUntilIdle } from '../../../test/renderApp';
 import { doublePressButton, pressButton } from '../../../test/steps';
 
@@ -97,9 +97,7 @@ describe('a tap on a status chip', () => {
     'rolls back only tap %i of two rapid taps when its write fails',
     async (failingWriteNumber) => {
       const { services } = await renderApp({ helpers: HELPERS });
-      let writeCount = 0;
-      services.keyValueStore.shouldFail = (call) =>
-        isWriteCall(call) && ++writeCount === failingWriteNumber;
+      failNthWrite(services.keyValueStore, failingWriteNumber);
 
       await doublePressButton('Asha: Unmarked');
 

@@ -6,7 +6,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { LabelValueRow } from '../../../components/LabelValueRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { describeCoverage } from '../../../core/payslip/coverage';
-import { formatNetTotal, formatPaymentTotal, groupByLocation } from '../../../core/payslip/totals';
+import { groupByLocation } from '../../../core/payslip/groupByLocation';
+import { formatNetTotal, formatPaymentTotal } from '../../../core/payslip/totals';
 import type { ClosedReportItem } from '../../../core/reports/calculateReport';
 import { useServices } from '../../../hooks/useRuntime';
 

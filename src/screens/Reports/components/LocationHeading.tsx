@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
-import { formatNetTotal, type SourceGroup } from '../../../core/payslip/totals';
+import type { SourceGroup } from '../../../core/payslip/groupByLocation';
+import { formatNetTotal } from '../../../core/payslip/totals';
 import type { ReportItem } from '../../../core/reports/calculateReport';
 import { useServices } from '../../../hooks/useRuntime';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ShareSheet } from '../../../components/salary/ShareSheet';
 import { SPACING } from '../../../constants/tokens';
-import { groupByLocation, type SourceGroup } from '../../../core/payslip/totals';
+import { groupByLocation, type SourceGroup } from '../../../core/payslip/groupByLocation';
 import type { ReportItem } from '../../../core/reports/calculateReport';
 import { getItemKey } from '../../../core/reports/reportItems';
 import { useBottomClearance } from '../../../hooks/useBottomClearance';
