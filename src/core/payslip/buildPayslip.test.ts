@@ -90,13 +90,13 @@ describe('days', () => {
     expect(dayRows).toEqual([
       { label: 'Payable days', value: '24.5', isTotal: true },
       { label: 'Present', value: '22' },
-      { label: 'Half day × 1', value: '0.5' },
+      { label: 'Half day', value: '0.5', detail: '23 Jun' },
       { label: 'Weekly off', value: '1' },
       { label: 'Paid leave', value: '1' },
       { label: 'Unpaid days', value: '5.5', isTotal: true },
       { label: 'Absent', value: '1', detail: '26 Jun' },
       { label: 'Unpaid leave', value: '1', detail: '25 Jun' },
-      { label: 'Half day × 1', value: '0.5', detail: '23 Jun' },
+      { label: 'Half day not worked', value: '0.5', detail: '23 Jun' },
       { label: 'Unmarked', value: '3', detail: '27, 29–30 Jun' },
     ]);
   });

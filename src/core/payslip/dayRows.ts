@@ -20,14 +20,6 @@ const UNPAID_DAY_KINDS: readonly UnpaidDay['reason'][] = [
   'unmarked',
 ];
 
-/** A half day adds 0.5 to both totals, so that each total equals the sum of its rows. */
-function buildDayKindRow(kind: DayKind, dayCount: number, formatter: PayslipFormatter): PayslipRow {
-  const label = formatter.strings.dayKinds[kind];
-  return kind === 'halfDay'
-    ? { label: `${label} × ${dayCount}`, value: formatter.formatDecimal(dayCount / 2) }
-    : { label, value: formatter.formatDecimal(dayCount) };
-}
-
 /** False for an imported record that holds only lines and totals. */
 export function hasDayCounts(breakdown: SalaryBreakdown): boolean {
   return breakdown.payableDayCount + breakdown.unpaidDayCount > 0;
@@ -41,16 +33,22 @@ export function buildDayRows(
   const { strings, formatDecimal } = formatter;
   const { dayCounts, unpaidDays } = breakdown;
 
-  const payableRows = PAYABLE_DAY_KINDS.filter((kind) => dayCounts[kind] > 0).map((kind) =>
-    buildDayKindRow(kind, dayCounts[kind], formatter),
-  );
-  const unpaidRows = UNPAID_DAY_KINDS.filter((kind) => dayCounts[kind] > 0).map((kind) => {
+  // A half day adds 0.5 to both totals, so that each total equals the sum of its rows.
+  function buildRow(kind: DayKind, label = strings.dayKinds[kind]): PayslipRow {
     const dates = unpaidDays.filter((day) => day.reason === kind).map((day) => day.date);
     return {
-      ...buildDayKindRow(kind, dayCounts[kind], formatter),
-      detail: formatDateList(dates, strings.dateLocale),
+      label,
+      value: formatDecimal(kind === 'halfDay' ? dayCounts[kind] / 2 : dayCounts[kind]),
+      detail: dates.length > 0 ? formatDateList(dates, strings.dateLocale) : undefined,
     };
-  });
+  }
+
+  const payableRows = PAYABLE_DAY_KINDS.filter((kind) => dayCounts[kind] > 0).map((kind) =>
+    buildRow(kind),
+  );
+  const unpaidRows = UNPAID_DAY_KINDS.filter((kind) => dayCounts[kind] > 0).map((kind) =>
+    kind === 'halfDay' ? buildRow(kind, strings.unworkedHalfDay) : buildRow(kind),
+  );
 
   return [
     { label: strings.payableDays, value: formatDecimal(breakdown.payableDayCount), isTotal: true },

@@ -31,6 +31,7 @@ export const ENGLISH_STRINGS: PayslipStrings = {
     absent: 'Absent',
     unmarked: 'Unmarked',
   },
+  unworkedHalfDay: 'Half day not worked',
 
   payHeading: 'Pay',
   lineKinds: {

@@ -44,6 +44,7 @@ export const FILIPINO_STRINGS: PayslipStrings = {
     absent: 'Lumiban',
     unmarked: 'Hindi naitala',
   },
+  unworkedHalfDay: 'Kalahating araw na hindi pumasok',
 
   payHeading: 'Sahod',
   lineKinds: {

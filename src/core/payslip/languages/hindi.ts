@@ -43,6 +43,7 @@ export const HINDI_STRINGS: PayslipStrings = {
     absent: 'गैरहाज़िर',
     unmarked: 'हाज़िरी दर्ज नहीं',
   },
+  unworkedHalfDay: 'आधा दिन अनुपस्थित',
 
   payHeading: 'वेतन',
   lineKinds: {

@@ -43,6 +43,7 @@ export const INDONESIAN_STRINGS: PayslipStrings = {
     absent: 'Tidak hadir',
     unmarked: 'Belum dicatat',
   },
+  unworkedHalfDay: 'Setengah hari tidak bekerja',
 
   payHeading: 'Gaji',
   lineKinds: {

@@ -27,6 +27,7 @@ export interface PayslipStrings {
   payableDays: string;
   unpaidDays: string;
   dayKinds: Record<DayKind, string>;
+  unworkedHalfDay: string;
 
   payHeading: string;
   lineKinds: Record<Exclude<SalaryLine['kind'], 'other'>, string>;

@@ -43,6 +43,7 @@ export const PORTUGUESE_STRINGS: PayslipStrings = {
     absent: 'Falta',
     unmarked: 'Sem registro',
   },
+  unworkedHalfDay: 'Meio período não trabalhado',
 
   payHeading: 'Salário',
   lineKinds: {

@@ -43,6 +43,7 @@ export const SPANISH_STRINGS: PayslipStrings = {
     absent: 'Falta',
     unmarked: 'Sin registrar',
   },
+  unworkedHalfDay: 'Medio día no trabajado',
 
   payHeading: 'Sueldo',
   lineKinds: {
