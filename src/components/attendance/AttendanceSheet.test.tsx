@@ -103,6 +103,29 @@ test('marking several days also saves the typed note', async () => {
   expect(screen.getByText('Wedding')).toBeOnTheScreen();
 });
 
+describe('a range of three days that ends on the start date', () => {
+  beforeEach(async () => {
+    await renderApp({ helpers: [createHelper({ startDate: '2026-06-30' })] });
+    await openAttendanceSheet();
+    await selectOption('Present');
+    await toggleSwitch('Mark several days');
+    await pickDate('From', '2026-06-28');
+    await pressButton('Save');
+  });
+
+  test('is marked after the start date is moved back', async () => {
+    await pressButton('Move start date');
+
+    expect(screen.getByText('3 days marked present.')).toBeOnTheScreen();
+  });
+
+  test('stays in the open sheet when the move is cancelled', async () => {
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'From: 28 Jun 2026' })).toBeOnTheScreen();
+  });
+});
+
 test('a range of more than 366 days shows its error beside the dates', async () => {
   await renderSheetWithNote('');
   await selectOption('Leave');

@@ -16,6 +16,7 @@ import { SwitchRow } from '../fields/SwitchRow';
 import { TextField } from '../fields/TextField';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { type AttendanceDraft, useAttendanceDraft } from './useAttendanceDraft';
+import { useUnlockPrompt } from './useUnlockPrompt';
 
 interface AttendanceSheetProps extends HelperDay {
   onClose: () => void;
@@ -42,7 +43,9 @@ export function AttendanceSheet({
   const { getErrorMessage, showError } = useErrorMessages();
   const { draft, isDirty, updateDraft, saveDraft } = useAttendanceDraft({ helperId, date });
   const [errorMessages, setErrorMessages] = useState<{ note?: string; range?: string }>({});
+  const promptUnlock = useUnlockPrompt();
   if (!helper) return null;
+  const { startDate } = helper;
 
   function handleChange(changes: Partial<AttendanceDraft>): void {
     setErrorMessages({});
@@ -50,6 +53,16 @@ export function AttendanceSheet({
   }
 
   async function handleSave(): Promise<void> {
+    const firstDate = draft.range?.startDate ?? date;
+    if (firstDate < startDate && draft.status !== 'unmarked') {
+      const isMoved = await promptUnlock({
+        code: 'beforeStartDate',
+        helperId,
+        date: firstDate,
+        startDate,
+      });
+      if (!isMoved) return;
+    }
     const result = await saveDraft();
     if (result.ok) return onClose();
     const field = ERROR_FIELDS[result.error.code];
@@ -91,7 +104,6 @@ export function AttendanceSheet({
         <DateRangeField
           value={draft.range}
           onChange={(range) => handleChange({ range })}
-          minDate={helper.startDate}
           maxDate={currentDate}
           hint="Replaces what is marked. Weekly offs and closed days are skipped."
           errorMessage={errorMessages.range}
