@@ -8,6 +8,7 @@ import { EmptyState } from '../EmptyState';
 import { joinLabels } from '../joinLabels';
 import type { Option, OptionValue } from '../option';
 import { BottomSheet } from '../overlays/BottomSheet';
+import { MAX_SHORT_LIST_LENGTH } from '../overlays/ListSheet';
 import { OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
 
@@ -24,9 +25,7 @@ interface OptionSheetProps<Value extends OptionValue> {
   onClose: () => void;
 }
 
-/** A longer list is virtualised and gets a search field. */
-const MAX_SHORT_LIST_LENGTH = 8;
-
+/** A long list is virtualised and gets a search field. */
 export function OptionSheet<Value extends OptionValue>({
   title,
   options,

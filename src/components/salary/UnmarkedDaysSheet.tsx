@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +11,7 @@ import { StatusChip } from '../attendance/StatusChip';
 import { useAttendanceEditor, type AttendanceEditor } from '../attendance/useAttendanceEditor';
 import { Button } from '../Button';
 import { ColorDot } from '../ColorDot';
-import { BottomSheet } from '../overlays/BottomSheet';
+import { ListSheet } from '../overlays/ListSheet';
 import { Text } from '../Text';
 
 interface UnmarkedDaysSheetProps {
@@ -33,10 +32,12 @@ export function UnmarkedDaysSheet({
   const hasRemainingDays = remainingDayCount > 0;
   return (
     <>
-      <BottomSheet
+      <ListSheet
         title="Unmarked days"
         subtitle={hasRemainingDays ? 'Tap a status to change it' : 'Every day is marked'}
-        layout="list"
+        items={days}
+        getItemKey={({ helper, date }) => `${helper.id}/${date}`}
+        renderItem={(day) => <DayRow {...day} editor={editor} />}
         onClose={onClose}
         footer={
           hasRemainingDays ? (
@@ -48,14 +49,7 @@ export function UnmarkedDaysSheet({
             <Button label="Done" onPress={onClose} />
           )
         }
-      >
-        <FlashList
-          data={days}
-          keyExtractor={({ helper, date }) => `${helper.id}/${date}`}
-          renderItem={({ item }) => <DayRow {...item} editor={editor} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      </BottomSheet>
+      />
       {editor.sheet}
     </>
   );
@@ -96,8 +90,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.xl,
-    paddingRight: SPACING.sm,
+    paddingLeft: SPACING.lg,
   },
   labels: { flex: 1, paddingLeft: SPACING.md },
 });

@@ -90,6 +90,20 @@ describe('a day cell', () => {
   });
 });
 
+describe('the legend', () => {
+  test('explains an icon that the month shows', async () => {
+    await renderCalendar({ attendanceEntries: createEntries('holiday', DATE) });
+
+    expect(screen.getByText('Holiday', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('omits an icon that the month does not show', async () => {
+    await renderCalendar({ attendanceEntries: createEntries('absent', DATE) });
+
+    expect(screen.queryByText('Holiday', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
 describe('the month', () => {
   test.each([
     [0, 'Sun'],

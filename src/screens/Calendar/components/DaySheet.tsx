@@ -1,13 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AttendanceRow } from '../../../components/attendance/AttendanceRow';
 import { useAttendanceEditor } from '../../../components/attendance/useAttendanceEditor';
 import { EmptyState } from '../../../components/EmptyState';
 import { LoadFallback } from '../../../components/LoadFallback';
-import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { SPACING } from '../../../constants/tokens';
+import { ListSheet } from '../../../components/overlays/ListSheet';
 import { listHelpersInRange } from '../../../core/attendance/roster';
 import { formatDate } from '../../../core/dates/formatDate';
 import type { Helper, IsoDate } from '../../../core/schema';
@@ -24,36 +21,32 @@ export function DaySheet({ date, helpers, onClose }: DaySheetProps): ReactElemen
   const dayHelpers = listHelpersInRange(helpers, { startDate: date, endDate: date });
   const { roster, ...loadState } = useRoster(dayHelpers, date);
   const editor = useAttendanceEditor();
+
+  function renderListHeader(): ReactElement {
+    if (!loadState.isLoaded) return <LoadFallback loadState={loadState} />;
+    if (dayHelpers.length > 0) return <DaySummary roster={roster} />;
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="Nobody worked for you on this day"
+        message="Choose another day, or restore a helper in Helpers."
+      />
+    );
+  }
+
   return (
     <>
-      <BottomSheet title={formatDate(date, 'full')} onClose={onClose} layout="list">
-        {loadState.isLoaded ? (
-          <FlashList
-            data={dayHelpers}
-            keyExtractor={(helper) => helper.id}
-            renderItem={({ item }) => (
-              <AttendanceRow helper={item} calendarDay={roster.calendarDay} editor={editor} />
-            )}
-            ListHeaderComponent={dayHelpers.length > 0 ? <DaySummary roster={roster} /> : null}
-            ListEmptyComponent={
-              <EmptyState
-                icon="people-outline"
-                title="Nobody worked for you on this day"
-                message="Choose another day, or restore a helper in Helpers."
-              />
-            }
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.content}
-          />
-        ) : (
-          <LoadFallback loadState={loadState} />
+      <ListSheet
+        title={formatDate(date, 'full')}
+        listHeader={renderListHeader()}
+        items={loadState.isLoaded ? dayHelpers : []}
+        getItemKey={(helper) => helper.id}
+        renderItem={(helper) => (
+          <AttendanceRow helper={helper} calendarDay={roster.calendarDay} editor={editor} />
         )}
-      </BottomSheet>
+        onClose={onClose}
+      />
       {editor.sheet}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingLeft: SPACING.xs, paddingRight: SPACING.sm, paddingBottom: SPACING.lg },
-});

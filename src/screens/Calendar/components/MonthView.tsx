@@ -7,7 +7,7 @@ import { LoadErrorBanner } from '../../../components/LoadErrorBanner';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/tokens';
-import { getMonthRange } from '../../../core/dates/calendar';
+import { getMonthRange, listMonthDays } from '../../../core/dates/calendar';
 import type { IsoDate } from '../../../core/schema';
 import { useCurrentDate } from '../../../hooks/useAppData';
 import { useAttendanceDays } from '../../../hooks/useStoredData';
@@ -25,6 +25,9 @@ export function MonthView({ helpers, month, onMonthChange }: CalendarViewProps):
   const selectedHelpers = helpers.filter((helper) => selectedIds.includes(helper.id));
   const otherHelpers = helpers.filter((helper) => !selectedIds.includes(helper.id));
   const visibleHelpers = selectedHelpers.length > 0 ? selectedHelpers : helpers;
+  const loadedDays = listMonthDays(month).flatMap(
+    ({ date }) => attendanceDays.value?.get(date) ?? [],
+  );
 
   return (
     <ScreenScrollView>
@@ -47,7 +50,7 @@ export function MonthView({ helpers, month, onMonthChange }: CalendarViewProps):
             )
           }
         />
-        <MonthLegend helpers={visibleHelpers} />
+        <MonthLegend helpers={visibleHelpers} attendanceDays={loadedDays} />
       </Card>
       <Text variant="caption" color="muted" align="center">
         Tap a day to see or change it. Swipe for other months.
