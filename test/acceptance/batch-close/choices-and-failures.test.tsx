@@ -66,6 +66,12 @@ describe('choices', () => {
     ]);
   });
 
+  test('the payment is stated beside the close button', async () => {
+    await openPayday();
+
+    expect(screen.getByText('Records ₹10,400.00 as paid · Cash')).toBeOnTheScreen();
+  });
+
   test('the chosen method applies to every payment', async () => {
     const services = await openPayday();
 

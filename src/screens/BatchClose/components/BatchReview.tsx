@@ -3,8 +3,10 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ClosePaymentCaption } from '../../../components/salary/ClosePaymentCaption';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { SPACING } from '../../../constants/tokens';
+import { sumBy } from '../../../core/collections';
 import type { OpenReportItem } from '../../../core/reports/calculateReport';
 import { formatCount } from '../../../core/text';
 import { buildSelectionRows } from '../buildSelectionRows';
@@ -33,6 +35,8 @@ export function BatchReview({
     [items, excludedHelperIds],
   );
   const hasSelection = selectedItems.length > 0;
+  const dueAmount = sumBy(selectedItems, (item) => item.paymentStatus.dueAmount);
+  const payment = { ...choices.payment, amount: choices.paymentTiming === 'now' ? dueAmount : 0 };
   return (
     <>
       <FlashList
@@ -53,6 +57,7 @@ export function BatchReview({
         contentContainerStyle={styles.content}
       />
       <ScreenFooter>
+        <ClosePaymentCaption payment={payment} dueAmount={dueAmount} />
         <Button
           label={
             hasSelection
