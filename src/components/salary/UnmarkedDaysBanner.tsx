@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { describeMarkedDays } from '../../core/messages/bulkMarkingMessages';
-import { describeHelpers } from '../../core/payslip/coverage';
-import { formatDateList } from '../../core/payslip/formatDateList';
+import { describeUnmarkedDays } from '../../core/messages/describeUnmarkedDays';
 import type { OpenReportItem } from '../../core/reports/calculateReport';
 import { listUnmarkedDays, type UnmarkedDay } from '../../core/reports/reportItems';
 import { formatCount } from '../../core/text';
@@ -13,12 +12,6 @@ import { markDaysPresent } from '../../state/commands/bulkAttendance';
 import { Banner } from '../Banner';
 import { TextButton } from '../TextButton';
 import { UnmarkedDaysSheet } from './UnmarkedDaysSheet';
-
-function describeDays(days: readonly UnmarkedDay[]): string {
-  const helpers = [...new Set(days.map((day) => day.helper))];
-  const dates = [...new Set(days.map((day) => day.date))].sort();
-  return `${describeHelpers(helpers)}: ${formatDateList(dates)}`;
-}
 
 /** Lists the unmarked working days of `items` and lets the user mark them. Hidden without any. */
 export function UnmarkedDaysBanner({ items }: { items: readonly OpenReportItem[] }): ReactElement {
@@ -43,7 +36,7 @@ export function UnmarkedDaysBanner({ items }: { items: readonly OpenReportItem[]
         <Banner
           tone="warning"
           title={formatCount(days.length, 'unmarked day is unpaid', 'unmarked days are unpaid')}
-          message={describeDays(days)}
+          message={describeUnmarkedDays(days)}
         >
           <TextButton
             label="Review"

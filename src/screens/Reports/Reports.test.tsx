@@ -119,6 +119,17 @@ describe('periods', () => {
     expect(listRowLabels()).toEqual(['Asha, 8–13 Jun 2026, ₹3,000.00, Not closed']);
   });
 
+  test('dates that include a closed week of weekly pay report no overlap', async () => {
+    await openReports({
+      helpers: [createHelper({ payType: 'weekly' })],
+      salaryRecords: [FIRST_WEEK_RECORD],
+    });
+
+    await pressButton('Dates');
+
+    expect(screen.queryByText('These dates overlap a saved record')).toBeNull();
+  });
+
   test('the "Pay due" card replaces an earlier filter every time', async () => {
     await openReports({ helpers: [ASHA, RAVI] });
     await openTab('Today');
@@ -166,6 +177,16 @@ describe('amounts', () => {
     await openReports({ salaryRecords: [{ ...FIRST_WEEK_RECORD, currency: 'EUR' }] });
 
     expect(screen.getByText('€3,500.00 + ₹3,000.00')).toBeOnTheScreen();
+  });
+
+  test('the total splits into what is paid and what is left', async () => {
+    await openReports({
+      salaryRecords: [FIRST_WEEK_RECORD],
+      payments: [createPayment({ periodEnd: '2026-06-07', date: '2026-06-07', amount: 2000_00 })],
+    });
+
+    expect(screen.getByLabelText('Already paid: ₹2,000.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Left to pay: ₹4,500.00')).toBeOnTheScreen();
   });
 
   test('a row expands to its breakdown with the unpaid dates', async () => {

@@ -4,6 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { TextButton } from '../../../components/TextButton';
 import { formatDateRange } from '../../../core/dates/formatDate';
 import { getPeriodRange } from '../../../core/dates/ranges';
+import { getPayTermsOn } from '../../../core/helpers/payTerms';
 import { findOverlappingRecord } from '../../../core/ledger/ledger';
 import { listOpenParts } from '../../../core/periods/payPeriods';
 import type { DateRange, Helper } from '../../../core/schema';
@@ -24,7 +25,11 @@ export function OverlapBanner({
 }: OverlapBannerProps): ReactElement | null {
   const ledgers = useAppData((data) => data.ledgers);
   const periodContext = usePeriodContext();
-  const [overlap, ...otherOverlaps] = helpers.flatMap((helper) => {
+  // Weekly and monthly pay keep their own periods, whatever the range.
+  const dailyHelpers = helpers.filter(
+    (helper) => getPayTermsOn(helper, range.endDate).payType === 'daily',
+  );
+  const [overlap, ...otherOverlaps] = dailyHelpers.flatMap((helper) => {
     const ledger = ledgers.get(helper.id);
     const record = ledger && findOverlappingRecord(ledger, range);
     return record ? { helper, record } : [];

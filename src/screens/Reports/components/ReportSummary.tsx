@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -7,7 +8,7 @@ import { HeroCard } from '../../../components/HeroCard';
 import { LabelValueRow } from '../../../components/LabelValueRow';
 import { getPeriodRange } from '../../../core/dates/ranges';
 import { describeCoverage } from '../../../core/payslip/coverage';
-import { formatNetTotal, formatPaymentTotal } from '../../../core/payslip/totals';
+import { formatNetTotal, formatPaymentTotal, formatSum } from '../../../core/payslip/totals';
 import type { ReportItem } from '../../../core/reports/calculateReport';
 import { isOpenItem } from '../../../core/reports/reportItems';
 import { useServices } from '../../../hooks/useRuntime';
@@ -24,7 +25,12 @@ export function ReportSummary({ items, filter, onShare }: ReportSummaryProps): R
   const navigation = useNavigation();
   const { locale } = useServices();
   const openItems = items.filter(isOpenItem);
-  const hasPayments = items.some((item) => item.paymentStatus.dueAmount < item.breakdown.net);
+  const paidAmounts = items
+    .map(({ currency, breakdown, paymentStatus }) => ({
+      currency,
+      amount: breakdown.net - paymentStatus.dueAmount,
+    }))
+    .filter(({ amount }) => amount > 0);
 
   function startClose(): void {
     const [firstItem] = openItems;
@@ -42,8 +48,14 @@ export function ReportSummary({ items, filter, onShare }: ReportSummaryProps): R
       figure={formatNetTotal(items, locale)}
       caption={describeCoverage(items)}
     >
-      {hasPayments ? (
-        <LabelValueRow label="Left to pay" value={formatPaymentTotal(items, 'dueAmount', locale)} />
+      {paidAmounts.length > 0 ? (
+        <View>
+          <LabelValueRow label="Already paid" value={formatSum(paidAmounts, locale)} />
+          <LabelValueRow
+            label="Left to pay"
+            value={formatPaymentTotal(items, 'dueAmount', locale)}
+          />
+        </View>
       ) : null}
       <ButtonRow>
         {openItems.length > 0 ? <Button label="Close & save" onPress={startClose} /> : null}

@@ -27,7 +27,7 @@ export function SavedRecordsLink({
   const isAllPaid = amountsDue.length === 0;
   return (
     <LinkCard
-      icon="archive-outline"
+      icon="receipt-outline"
       title="Saved records"
       subtitle={
         isAllPaid

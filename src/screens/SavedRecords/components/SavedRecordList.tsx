@@ -45,7 +45,7 @@ export function SavedRecordList({ items, showsHelperNames }: SavedRecordListProp
       ListHeaderComponent={dueItems.length > 0 ? <DuePaymentsCard dueItems={dueItems} /> : null}
       ListEmptyComponent={
         <EmptyState
-          icon="archive-outline"
+          icon="receipt-outline"
           title="No saved records"
           message="Close a pay period in Reports and it is kept here."
         />
