@@ -2,12 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 
 import { isBackupReminderDue } from '../core/backup/backupReminder';
 import { useAppData, useCurrentDate, useSettings } from '../hooks/useAppData';
+import { useBusyAction } from '../hooks/useBusyAction';
 import { useRuntime } from '../hooks/useRuntime';
 import { dismissBackupReminder } from '../state/commands/settings';
 import { formatExportDate } from './backup/formatExportDate';
 import { useBackupExport } from './backup/useBackupExport';
-import { Banner } from './Banner';
-import { TextButton } from './TextButton';
+import { IconButton } from './IconButton';
+import { LinkCard } from './LinkCard';
 
 /** Null while no reminder is due. */
 export function BackupReminderCard(): ReactElement | null {
@@ -16,25 +17,32 @@ export function BackupReminderCard(): ReactElement | null {
   const helpers = useAppData((data) => data.helpers);
   const currentDate = useCurrentDate();
   const { startExport, exportDialogs } = useBackupExport();
+  const { runAction: runExport } = useBusyAction(startExport);
   const isDue = useMemo(
     () => isBackupReminderDue(settings, helpers, currentDate),
     [settings, helpers, currentDate],
   );
   if (!isDue) return null;
 
-  const message = settings.lastExportAt
-    ? `Everything since ${formatExportDate(settings.lastExportAt)} is only on this phone.`
-    : 'Your records are only on this phone.';
+  const { lastExportAt } = settings;
   return (
     <>
-      <Banner tone="warning" icon="shield-half" title="Time for a backup" message={message}>
-        <TextButton label="Back up now" onPress={startExport} />
-        <TextButton
-          label="Remind me later"
-          tone="muted"
-          onPress={() => dismissBackupReminder(runtime)}
-        />
-      </Banner>
+      <LinkCard
+        tone="warning"
+        icon="shield-half"
+        title="Back up your data"
+        subtitle={
+          lastExportAt ? `Last saved ${formatExportDate(lastExportAt)}` : "It's only on this phone"
+        }
+        onPress={runExport}
+        trailing={
+          <IconButton
+            icon="close"
+            accessibilityLabel="Remind me later"
+            onPress={() => dismissBackupReminder(runtime)}
+          />
+        }
+      />
       {exportDialogs}
     </>
   );

@@ -8,6 +8,7 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { joinLabels } from './joinLabels';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface LinkCardProps {
@@ -16,6 +17,8 @@ interface LinkCardProps {
   subtitle?: string;
   tone?: Tone;
   onPress: () => void;
+  /** A second control, which replaces the chevron. */
+  trailing?: ReactElement;
 }
 
 export function LinkCard({
@@ -24,24 +27,28 @@ export function LinkCard({
   subtitle,
   tone = 'primary',
   onPress,
+  trailing,
 }: LinkCardProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Card
-      accessibilityLabel={joinLabels([title, subtitle])}
-      onPress={onPress}
-      style={[styles.card, { borderColor: applyAlpha(colors[tone], 'subtle') }]}
-    >
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.titles}>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      <Icon name="chevron-forward" color="muted" />
+    <Card style={[styles.card, { borderColor: applyAlpha(colors[tone], 'subtle') }]}>
+      <Pressable
+        accessibilityLabel={joinLabels([title, subtitle])}
+        onPress={onPress}
+        style={styles.link}
+      >
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.titles}>
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? null : <Icon name="chevron-forward" color="muted" />}
+      </Pressable>
+      {trailing}
     </Card>
   );
 }
@@ -50,9 +57,18 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.md,
+    gap: 0,
+    padding: 0,
     borderWidth: BORDER_WIDTH.thin,
-    borderRadius: RADIUS.hero,
+    borderRadius: RADIUS.card,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
   },
   titles: { flex: 1 },
 });

@@ -68,10 +68,5 @@ export const scenes: Scene[] = [
     sample: 'household',
     prepare: (page) => openRow(page, /^Erase all data/),
   },
-  {
-    name: 'backup-reminder',
-    sample: 'household',
-    date: '2026-08-03',
-    prepare: (page) => scrollToText(page, 'Time for a backup'),
-  },
+  { name: 'backup-reminder', sample: 'household', date: '2026-08-03' },
 ];

@@ -120,22 +120,22 @@ describe('erase', () => {
 describe('the reminder on Today', () => {
   test('disappears after a confirmed export', async () => {
     await renderApp(CURRENT_DATA);
-    await pressButton('Back up now');
+    await pressButton(/^Back up your data/);
     await pressButton("Yes, it's saved");
-    expect(screen.queryByText('Time for a backup')).toBeNull();
+    expect(screen.queryByText('Back up your data')).toBeNull();
   });
 
   test('stays after an export that was not saved', async () => {
     await renderApp(CURRENT_DATA);
-    await pressButton('Back up now');
+    await pressButton(/^Back up your data/);
     await pressButton('Not yet');
-    expect(screen.getByText('Time for a backup')).toBeOnTheScreen();
+    expect(screen.getByText('Back up your data')).toBeOnTheScreen();
   });
 
   test('stays dismissed after a restart', async () => {
     await renderApp(CURRENT_DATA);
     await pressButton('Remind me later');
     await restartApp();
-    expect(screen.queryByText('Time for a backup')).toBeNull();
+    expect(screen.queryByText('Back up your data')).toBeNull();
   });
 });

@@ -73,7 +73,7 @@ export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactEl
 const styles = StyleSheet.create({
   filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   header: {
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
     paddingHorizontal: SPACING.lg,

@@ -65,7 +65,7 @@ function StatusCount({
   count: number;
 }): ReactElement {
   return (
-    <View accessible accessibilityLabel={`${label}: ${count}`}>
+    <View accessible accessibilityLabel={`${label}: ${count}`} style={styles.count}>
       <Text variant="title" color={count > 0 ? tone : 'muted'} align="center">
         {count}
       </Text>
@@ -77,7 +77,7 @@ function StatusCount({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.md, borderRadius: RADIUS.hero },
+  card: { paddingTop: SPACING.sm, paddingBottom: SPACING.md, borderRadius: RADIUS.hero },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },
-  headline: { minWidth: '30%' },
+  headline: { minWidth: '28%' },
+  count: { minWidth: '13%' },
   presentCount: { lineHeight: 46 },
 });
