@@ -25,10 +25,9 @@ export interface Palette extends Record<ForegroundColor, HexColor> {
   tints: Record<Tone, HexColor>;
 }
 
-/** Hexadecimal alpha channels: 0%, 3%, 8%, 19%, 33% and 67%. */
+/** Hexadecimal alpha channels: 0%, 8%, 19%, 33% and 67%. */
 const ALPHA_CHANNELS = {
   transparent: '00',
-  faint: '08',
   tint: '14',
   subtle: '30',
   medium: '55',
@@ -57,7 +56,8 @@ const LIGHT_PALETTE: Palette = {
   muted: '#5f6a7e',
   // The text colours above are dark enough for 4.5:1, so the tints use lighter shades of each hue.
   tints: {
-    primary: applyAlpha('#5d8bf4', 'tint'),
+    // Opaque, because a translucent blue turns grey on the warm background.
+    primary: '#f2f6fe',
     secondary: applyAlpha('#8a70d6', 'tint'),
     accent: applyAlpha('#f97316', 'tint'),
     success: applyAlpha('#34d399', 'tint'),

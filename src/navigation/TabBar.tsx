@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 
 import { applyAlpha } from '../constants/colors';
-import { TAB_BAR_HEIGHT } from '../constants/tokens';
+import { SPACING, TAB_BAR_HEIGHT } from '../constants/tokens';
 import { createStyleHook } from '../hooks/createStyleHook';
 import { useTheme } from '../hooks/useTheme';
 import type { TabParamList } from './routes';
@@ -20,6 +20,7 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { background } = useTheme().colors;
+  const height = TAB_BAR_HEIGHT + insets.bottom;
 
   function selectTab(route: { key: string; name: string }): void {
     // useScrollToTop listens for this event.
@@ -30,10 +31,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <LinearGradient
       role="tablist"
-      // Opaque from the icons downward, so that scrolled text never shows through them.
-      colors={[applyAlpha(background, 'transparent'), applyAlpha(background, 'strong'), background]}
-      locations={[0, 0.14, 0.34]}
-      style={[styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom }]}
+      // The fade ends above the buttons, so that scrolled text never shows between them.
+      colors={[applyAlpha(background, 'transparent'), background]}
+      locations={[0, SPACING.xl / height]}
+      style={[styles.bar, { height, paddingBottom: insets.bottom + SPACING.sm }]}
     >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
@@ -59,7 +60,7 @@ const useStyles = createStyleHook(() => ({
     bottom: 0,
     left: 0,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'space-evenly',
   },
 }));

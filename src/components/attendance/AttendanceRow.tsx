@@ -57,7 +57,7 @@ export function AttendanceRow({ helper, calendarDay, editor }: AttendanceRowProp
               {caption}
             </Text>
           ) : null}
-          {note ? <DetailLine icon="chatbubble-outline" text={note} /> : null}
+          {note ? <DetailLine icon="chatbox-outline" text={note} /> : null}
           {isClosed ? <DetailLine icon="lock-closed-outline" text="Pay closed" /> : null}
         </View>
       </Pressable>

@@ -46,7 +46,7 @@ export function HelperMonthGrid({
       content: (
         <View style={styles.icons}>
           <StatusIcon status={status} />
-          {hasNote ? <Icon name="chatbubble-outline" size="xs" color="muted" /> : null}
+          {hasNote ? <Icon name="chatbox-outline" size="xs" color="muted" /> : null}
         </View>
       ),
     };

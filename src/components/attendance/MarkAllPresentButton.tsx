@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../constants/tokens';
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/tokens';
 import type { Roster, RosterSummary } from '../../core/attendance/roster';
 import { describeMarkedHelpers } from '../../core/messages/bulkMarkingMessages';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
@@ -54,11 +54,13 @@ function NothingToMark({ summary }: { summary: RosterSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   message: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.md,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
     borderWidth: BORDER_WIDTH.thick,
     borderColor: 'transparent',
     borderRadius: RADIUS.button,

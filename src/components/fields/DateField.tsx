@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { applyAlpha } from '../../constants/colors';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../constants/tokens';
 import { formatDate } from '../../core/dates/formatDate';
 import type { IsoDate } from '../../core/schema';
@@ -63,7 +62,7 @@ const useStyles = createStyleHook((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.primary,
     borderRadius: RADIUS.field,
-    backgroundColor: applyAlpha(colors.primary, 'faint'),
+    backgroundColor: colors.tints.primary,
   },
   invalidTrigger: { borderColor: colors.danger },
   date: { flexShrink: 1 },

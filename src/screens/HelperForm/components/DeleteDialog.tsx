@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { joinLabels } from '../../../components/joinLabels';
 import { Dialog } from '../../../components/overlays/Dialog';
 import type { Helper } from '../../../core/schema';
@@ -52,10 +51,10 @@ export function DeleteDialog({
       message={describeDeletion(helper, counts)}
       onClose={onClose}
       actions={
-        <ButtonRow>
-          <Button label="Cancel" variant="cancel" onPress={onClose} />
+        <>
           <Button label="Delete" variant="destructive" onPress={handleDelete} />
-        </ButtonRow>
+          <Button label="Cancel" variant="cancel" onPress={onClose} />
+        </>
       }
     >
       <SettlementSummary helper={helper} />

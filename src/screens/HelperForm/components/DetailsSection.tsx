@@ -10,7 +10,7 @@ import { LocationField } from './SuggestionField';
 export function DetailsSection({ control }: ControlProps): ReactElement {
   return (
     <FormSection>
-      <SectionHeading title="Details" icon="id-card-outline" />
+      <SectionHeading title="Details" icon="person-outline" />
       <ControlledTextField
         control={control}
         name="phone"
