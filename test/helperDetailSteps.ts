@@ -21,7 +21,7 @@ export async function renderClosePeriod(options: TestOptions = {}) {
 }
 
 export async function addAdjustment(kind: 'Advance' | 'Bonus' | 'Deduction', amountText: string) {
-  await pressButton('Add adjustment');
+  await pressButton('Add an advance, bonus or deduction');
   await selectOption(kind);
   await typeInField('Amount', amountText);
   await pressButton('Save');

@@ -8,7 +8,7 @@ import { formatMoney } from '../core/money/formatMoney';
 import { createSuccess, type Result } from '../core/result';
 import type { IsoDate } from '../core/schema';
 import { reopenPeriod } from '../state/commands/closing';
-import { readLedger } from '../state/loadData';
+import { findHelper, readLedger } from '../state/loadData';
 import { runQuery } from '../state/runCommand';
 import type { Runtime } from '../state/runtime';
 import { showErrorToast, showToast } from '../state/toast';
@@ -45,6 +45,8 @@ async function reopenAfterConfirmation(
   dialogs: Dialogs,
   { helperId, date, purpose }: ReopenPromptRequest,
 ): Promise<Result<boolean>> {
+  const helper = findHelper(runtime, helperId);
+  if (!helper.ok) return helper;
   const ledger = await runQuery(runtime, () => readLedger(runtime, helperId));
   if (!ledger.ok) return ledger;
   const record = findRecordOnDate(ledger.value, date);
@@ -53,7 +55,7 @@ async function reopenAfterConfirmation(
   const periodText = formatDateRange(getPeriodRange(record));
   const isConfirmed = await dialogs.requestConfirmation({
     title: `${periodText} is closed`,
-    message: `Reopen it to ${purpose}. This deletes its saved record and puts back any advance it recovered, until you close it again.`,
+    message: `Reopen it to ${purpose}. This deletes ${helper.value.name}'s saved record and puts back any advance it recovered, until you close it again.`,
     confirmLabel: 'Reopen',
   });
   if (!isConfirmed) return createSuccess(false);

@@ -11,7 +11,7 @@ test('an advance of 3,000.00 at 1,000.00 a period is settled after the third clo
     attendanceEntries: createEntries('present', '2026-06-01', '2026-08-31'),
     currentDate: '2026-08-31',
   });
-  await pressButton('Add advance');
+  await pressButton('Add adjustment');
   await typeInField('Amount', '3000');
   await selectOption('In instalments');
   await typeInField('Instalment each month', '1000');

@@ -19,7 +19,7 @@ describe('a new adjustment', () => {
   test('is stored with its kind, amount, date and reason', async () => {
     const { services } = await renderHelperDetail();
 
-    await pressButton('Add adjustment');
+    await pressButton('Add an advance, bonus or deduction');
     await selectOption('Deduction');
     await typeInField('Amount', '1,250.50');
     await typeInField('Reason', ' Broken vase ');
@@ -46,7 +46,7 @@ describe('a new adjustment', () => {
 
   test('is stored once after a double tap', async () => {
     const { services } = await renderHelperDetail();
-    await pressButton('Add advance');
+    await pressButton('Add adjustment');
     await typeInField('Amount', '500');
 
     await doublePressButton('Save');
@@ -65,7 +65,7 @@ describe('a new adjustment', () => {
 
   test('is not discarded without a question', async () => {
     await renderHelperDetail();
-    await pressButton('Add advance');
+    await pressButton('Add adjustment');
     await typeInField('Amount', '500');
 
     await pressButton('Close');
@@ -76,7 +76,7 @@ describe('a new adjustment', () => {
   test('says which date counts it in a period that is still to be closed', async () => {
     await renderHelperDetail({ currentDate: '2026-07-02' });
 
-    await pressButton('Add adjustment');
+    await pressButton('Add an advance, bonus or deduction');
     await selectOption('Bonus');
 
     expect(

@@ -8,7 +8,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useReopenPrompt } from '../../hooks/useReopenPrompt';
 import { useRuntime } from '../../hooks/useRuntime';
 import { deleteAdjustment, saveAdjustment } from '../../state/commands/adjustments';
-import { showErrorToast } from '../../state/toast';
+import { showErrorToast, showToast } from '../../state/toast';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { BottomSheet } from '../overlays/BottomSheet';
@@ -19,6 +19,7 @@ import {
   buildFormValues,
   createAdjustmentFormSchema,
 } from './adjustmentForm';
+import { KIND_PRESENTATIONS } from './adjustmentPresentation';
 
 interface AdjustmentFormSheetProps {
   helper: Helper;
@@ -47,6 +48,10 @@ export function AdjustmentFormSheet({
     const result = await saveAdjustment(runtime, { ...fields, id: adjustmentId, helperId });
     if (!result.ok) return showErrorToast(runtime, result.error);
     onClose();
+    showToast(runtime, {
+      message: `${KIND_PRESENTATIONS[fields.kind].label} saved.`,
+      tone: 'info',
+    });
     // No later salary follows a closed final settlement, so only reopening it applies this amount.
     if (helper.endDate !== null) {
       const purpose = `count this ${fields.kind} in the final settlement`;

@@ -39,11 +39,12 @@ export function StatementRow({ adjustment, line }: StatementRowProps): ReactElem
   }
 
   if (line.period) {
+    const isBonus = adjustment.kind === 'bonus';
     return (
       <LabelValueRow
-        label={`Pay for ${formatDateRange(line.period)}`}
+        label={`${isBonus ? 'Added to' : 'Taken off'} ${formatDateRange(line.period)} pay`}
         value={amountText}
-        caption={adjustment.kind === 'bonus' ? undefined : balanceText}
+        caption={isBonus ? undefined : balanceText}
       />
     );
   }

@@ -29,7 +29,7 @@ export function AdjustmentsSection({
           <TextButtonRow>
             <TextButton
               label="Add"
-              accessibilityLabel="Add adjustment"
+              accessibilityLabel="Add an advance, bonus or deduction"
               icon="add"
               onPress={editor.openEmptyForm}
             />

@@ -36,7 +36,7 @@ function buildRows(summary: PaySummary, formatMoney: MoneyFormatter): Row[] {
       value: formatMoney(advanceBalance),
       caption:
         carriedAdvances < advanceBalance
-          ? `${formatMoney(carriedAdvances)} after closing`
+          ? `${formatMoney(carriedAdvances)} left after closing`
           : 'Owed to you',
     });
   }

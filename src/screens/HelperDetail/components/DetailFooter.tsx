@@ -9,10 +9,10 @@ import type { OpenReportItem } from '../../../core/reports/calculateReport';
 interface DetailFooterProps {
   itemToClose: OpenReportItem | null;
   /** Null hides the button. */
-  onAddAdvance: (() => void) | null;
+  onAddAdjustment: (() => void) | null;
 }
 
-export function DetailFooter({ itemToClose, onAddAdvance }: DetailFooterProps): ReactElement {
+export function DetailFooter({ itemToClose, onAddAdjustment }: DetailFooterProps): ReactElement {
   const navigation = useNavigation();
 
   function openClosePeriod({ helper, breakdown }: OpenReportItem): void {
@@ -21,8 +21,8 @@ export function DetailFooter({ itemToClose, onAddAdvance }: DetailFooterProps): 
 
   return (
     <ButtonRow>
-      {onAddAdvance ? (
-        <Button label="Add advance" variant="secondary" onPress={onAddAdvance} />
+      {onAddAdjustment ? (
+        <Button label="Add adjustment" variant="secondary" onPress={onAddAdjustment} />
       ) : null}
       {itemToClose ? (
         <Button

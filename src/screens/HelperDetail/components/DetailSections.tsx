@@ -34,12 +34,12 @@ export function DetailSections({
   const paySummary = usePaySummary(helper, ledger);
   const adjustmentEditor = useAdjustmentEditor(helper, ledger);
   const itemToClose = paySummary.value?.itemToClose ?? null;
-  const onAddAdvance = helper.archived ? null : adjustmentEditor.openEmptyForm;
+  const onAddAdjustment = helper.archived ? null : adjustmentEditor.openEmptyForm;
   return (
     <ScreenScrollView
       footer={
-        itemToClose || onAddAdvance ? (
-          <DetailFooter itemToClose={itemToClose} onAddAdvance={onAddAdvance} />
+        itemToClose || onAddAdjustment ? (
+          <DetailFooter itemToClose={itemToClose} onAddAdjustment={onAddAdjustment} />
         ) : null
       }
     >

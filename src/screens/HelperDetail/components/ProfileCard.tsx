@@ -26,7 +26,7 @@ function describeEmployment(
   currentDate: IsoDate,
 ): string {
   if (archived) return endDate ? `Archived, last day ${formatDate(endDate)}` : 'Archived';
-  return `${startDate > currentDate ? 'Starts on' : 'Since'} ${formatDate(startDate)}`;
+  return `${startDate > currentDate ? 'Joins on' : 'Joined'} ${formatDate(startDate)}`;
 }
 
 export function ProfileCard({ helper }: { helper: Helper }): ReactElement {
