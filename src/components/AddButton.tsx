@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
-import { ADD_BUTTON_SIZE, BORDER_WIDTH, SPACING } from '../constants/tokens';
+import { ADD_BUTTON_SIZE, BORDER_WIDTH, DURATION_MS, SPACING } from '../constants/tokens';
 import { createStyleHook } from '../hooks/createStyleHook';
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useRuntime } from '../hooks/useRuntime';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 
@@ -11,25 +14,31 @@ interface AddButtonProps {
   onPress: () => void;
 }
 
+/** Lifts the button above a toast of two lines. */
+const TOAST_CLEARANCE = 76;
+
 /** Floats over a list, which must add `ADD_BUTTON_SIZE` to its bottom clearance. */
 export function AddButton({ accessibilityLabel, onPress }: AddButtonProps): ReactElement {
   const styles = useStyles();
   const bottom = useBottomClearance() - SPACING.lg;
+  const hasToast = useStore(useRuntime().toastStore, (state) => state.toast !== null);
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: withTiming(hasToast ? -TOAST_CLEARANCE : 0, { duration: DURATION_MS.short }) },
+    ],
+  }));
   return (
-    <Pressable
-      accessibilityLabel={accessibilityLabel}
-      onPress={onPress}
-      style={[styles.button, { bottom }]}
-    >
-      <Icon name="add" size="xl" color="primary" />
-    </Pressable>
+    <Animated.View style={[styles.container, { bottom }, offsetStyle]}>
+      <Pressable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.button}>
+        <Icon name="add" size="xl" color="primary" />
+      </Pressable>
+    </Animated.View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  container: { position: 'absolute', right: SPACING.xl },
   button: {
-    position: 'absolute',
-    right: SPACING.xl,
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,
     alignItems: 'center',
