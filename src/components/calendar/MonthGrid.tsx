@@ -39,7 +39,8 @@ export function MonthGrid({
     if (!date) return <View key={columnIndex} style={styles.column} />;
     return (
       <DayCell
-        key={columnIndex}
+        // Remounting cancels the press that began a swipe, which would open a day of the new month.
+        key={date}
         date={date}
         isCurrentDate={date === currentDate}
         isSelected={date === selectedDate}
