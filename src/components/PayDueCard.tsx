@@ -3,18 +3,13 @@ import type { ReactElement } from 'react';
 
 import { formatDateRange } from '../core/dates/formatDate';
 import { describeHelpers, getEnclosingRange } from '../core/payslip/coverage';
-import type { ReportScope } from '../core/reports/reportPeriods';
-import { useAppData } from '../hooks/useAppData';
-import { useReportPeriods } from '../hooks/useReport';
+import { useDueRanges } from '../hooks/useReport';
 import { LinkCard } from './LinkCard';
-
-const DUE_SCOPE: ReportScope = { kind: 'due' };
 
 /** Links to the report of the periods that have ended unclosed. Renders nothing without any. */
 export function PayDueCard(): ReactElement | null {
   const navigation = useNavigation();
-  const helpers = useAppData((data) => data.helpers);
-  const helperPeriods = useReportPeriods(helpers, DUE_SCOPE).value ?? [];
+  const helperPeriods = useDueRanges().value ?? [];
   const dueHelperPeriods = helperPeriods.filter(({ periods }) => periods.length > 0);
   if (dueHelperPeriods.length === 0) return null;
 

@@ -10,10 +10,13 @@ import {
   type ReportItem,
 } from '../core/reports/calculateReport';
 import {
+  DUE_SCOPE,
   type HelperPeriods,
   listCandidatePeriods,
+  listDueRanges,
   listPrecedingPeriods,
   listSelectionDates,
+  OPEN_PERIODS_SCOPE,
   type ReportScope,
   selectReportPeriods,
 } from '../core/reports/reportPeriods';
@@ -28,7 +31,6 @@ import {
 } from './useStoredData';
 
 const NO_HELPER_PERIODS: HelperPeriods[] = [];
-const OPEN_PERIODS_SCOPE: ReportScope = { kind: 'unclosed' };
 
 function useSelectedPeriods(
   candidates: HelperPeriods[],
@@ -58,6 +60,13 @@ export function useReportPeriods(
     [helpers, scope, context],
   );
   return useSelectedPeriods(candidates, scope);
+}
+
+/** Returns every helper's due dates, with consecutive periods merged. */
+export function useDueRanges(): Loadable<HelperPeriods[]> {
+  const context = usePeriodContext();
+  const candidates = useMemo(() => listDueRanges(context), [context]);
+  return useSelectedPeriods(candidates, DUE_SCOPE);
 }
 
 /** Returns the open periods before each helper's first of the memoised `helperPeriods`. */

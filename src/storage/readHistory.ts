@@ -19,6 +19,7 @@ import { HISTORY_CHUNK_SIZE, listKeys, readTexts } from './storeAccess';
 import {
   excludeHelpers,
   parseValue,
+  selectSchema,
   type StoredAttendanceDay,
   storedAttendanceDaySchema,
 } from './storedValues';
@@ -50,12 +51,14 @@ async function readItems<T>(
   { name, schema, createEmptyValue }: Collection<T>,
   ids: readonly string[],
 ): Promise<T[]> {
+  if (ids.length === 0) return [];
   const getKey = (id: string): string => getItemKey(generation, name, id);
   const texts = await readTexts(store, ids.map(getKey));
+  const selectedSchema = selectSchema(schema, texts);
   return ids.map((id, index) =>
     texts[index] === null && createEmptyValue
       ? createEmptyValue(id)
-      : parseValue(schema, getKey(id), texts[index]),
+      : parseValue(selectedSchema, getKey(id), texts[index]),
   );
 }
 

@@ -9,6 +9,7 @@ import { listKeys, readTexts } from './storeAccess';
 import {
   metadataSchema,
   parseValue,
+  selectSchema,
   storedClosedRangesSchema,
   storedHelpersSchema,
   storedPendingActionsSchema,
@@ -37,7 +38,8 @@ export async function openGeneration(
   const texts = await readTexts(store, keys);
 
   function parseRootValue<T>(name: RootName, schema: z.ZodType<T>): T {
-    return parseValue(schema, getRootKey(generation, name), texts[ROOT_NAMES.indexOf(name)]);
+    const text = texts[ROOT_NAMES.indexOf(name)];
+    return parseValue(selectSchema(schema, [text]), getRootKey(generation, name), text);
   }
 
   const { helpers, deletedHelperIds } = parseRootValue('helpers', storedHelpersSchema);

@@ -1,6 +1,7 @@
 // The schemas of the stored values that wrap core records, and their validation.
 import { z } from 'zod';
 
+import { sumBy } from '../core/collections';
 import { memoizeByIdentity } from '../core/memoize';
 import {
   attendanceEntrySchema,
@@ -8,7 +9,7 @@ import {
   dayNoteSchema,
   helperSchema,
   idSchema,
-  pendingActionSchema,
+  parsePendingActions,
 } from '../core/schema';
 import { StorageFailure } from './storageFailure';
 
@@ -26,9 +27,7 @@ export const storedClosedRangesSchema = z.array(
 
 export const storedPendingActionsSchema = z.object({
   // A malformed action is dropped, so that it blocks neither the others nor the start-up.
-  actions: z
-    .array(z.unknown())
-    .transform((items) => items.flatMap((item) => pendingActionSchema.safeParse(item).data ?? [])),
+  actions: z.array(z.unknown()).transform(parsePendingActions),
   appliedActionIds: z.array(idSchema),
 });
 
@@ -44,15 +43,25 @@ export type StoredAttendanceDay = z.infer<typeof storedAttendanceDaySchema>;
 const MIN_TEXT_LENGTH_TO_COMPILE = 4000;
 const compileSchema = memoizeByIdentity((schema: z.ZodType) => z.compile(schema));
 
+/** Returns the form of `schema` that validates all of `texts` sooner. */
+export function selectSchema<T>(
+  schema: z.ZodType<T>,
+  texts: readonly (string | null | undefined)[],
+): z.ZodType<T> {
+  const totalLength = sumBy(texts, (text) => text?.length ?? 0);
+  return totalLength < MIN_TEXT_LENGTH_TO_COMPILE
+    ? schema
+    : (compileSchema(schema) as z.ZodType<T>);
+}
+
 /** Returns undefined when `text` is missing, is not JSON or fails `schema`. */
 export function tryParseValue<T>(
   schema: z.ZodType<T>,
   text: string | null | undefined,
 ): T | undefined {
   if (!text) return undefined;
-  const selectedSchema = text.length < MIN_TEXT_LENGTH_TO_COMPILE ? schema : compileSchema(schema);
   try {
-    return selectedSchema.parse(JSON.parse(text)) as T;
+    return schema.parse(JSON.parse(text));
   } catch {
     return undefined;
   }

@@ -19,19 +19,10 @@ function findRecord<C extends CollectionName>(
   return null;
 }
 
-/** Finds the first record whose key an earlier record of `collections` already has. */
-function findDuplicateRecord<C extends CollectionName>(
-  dataset: Dataset,
-  collections: readonly C[],
-  getKey: (record: Dataset[C][number]) => string,
-): RecordReference | null {
-  const seenKeys = new Set<string>();
-  return findRecord(dataset, collections, (record) => {
-    const key = getKey(record);
-    if (seenKeys.has(key)) return true;
-    seenKeys.add(key);
-    return false;
-  });
+/** Adds `key` to `keys`. Returns false when it was there already. */
+function tryAddKey(keys: Set<string>, key: string): boolean {
+  const previousSize = keys.size;
+  return keys.add(key).size > previousSize;
 }
 
 function findDuplicateId(dataset: Dataset): BackupError | null {
@@ -43,17 +34,20 @@ function findDuplicateId(dataset: Dataset): BackupError | null {
     'payments',
   ] as const;
   for (const collection of collections) {
-    const record = findDuplicateRecord(dataset, [collection], ({ id }) => id);
+    const ids = new Set<string>();
+    const record = findRecord(dataset, [collection], ({ id }) => !tryAddKey(ids, id));
     if (record) return { code: 'backupDuplicateId', record };
   }
   return null;
 }
 
+/** Requires that every record's helper exists. */
 function findDuplicateDay(dataset: Dataset): BackupError | null {
-  const record = findDuplicateRecord(
+  const datesByHelperId = new Map(dataset.helpers.map(({ id }) => [id, new Set<string>()]));
+  const record = findRecord(
     dataset,
     ['attendanceEntries', 'dayNotes'],
-    ({ date, helperId }) => date + helperId,
+    ({ date, helperId }) => !tryAddKey(datesByHelperId.get(helperId)!, date),
   );
   return record && { code: 'backupDuplicateDay', record };
 }

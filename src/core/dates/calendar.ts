@@ -2,10 +2,8 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { startOfDay } from 'date-fns/startOfDay';
-import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { DateRange, IsoDate, IsoMonth, WeekStart } from '../schema';
 
@@ -23,9 +21,14 @@ export function convertToDate(date: IsoDate): Date {
   return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, getDayOfMonth(date), 12);
 }
 
+function padNumber(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
 /** Returns the date of `instant` in the device's time zone. */
 export function getLocalDate(instant: Date): IsoDate {
-  return formatISO(instant, { representation: 'date' });
+  const year = padNumber(instant.getFullYear(), 4);
+  return `${year}-${padNumber(instant.getMonth() + 1, 2)}-${padNumber(instant.getDate(), 2)}`;
 }
 
 export function getStartOfDay(date: IsoDate): Date {
@@ -46,7 +49,8 @@ export function getWeekday(date: IsoDate): number {
 }
 
 export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
-  return getLocalDate(addDays(convertToDate(date), dayCount));
+  const dayInSameMonth = listMonthDays(getMonth(date))[getDayOfMonth(date) - 1 + dayCount];
+  return dayInSameMonth?.date ?? getLocalDate(addDays(convertToDate(date), dayCount));
 }
 
 export function shiftMonth(month: IsoMonth, monthCount: number): IsoMonth {
@@ -67,7 +71,7 @@ export function listMonthDays(month: IsoMonth): readonly CalendarDay[] {
 
   const firstDay = convertToDate(`${month}-01`);
   const days = Array.from({ length: getDaysInMonth(firstDay) }, (_, index) => ({
-    date: `${month}-${String(index + 1).padStart(2, '0')}`,
+    date: `${month}-${padNumber(index + 1, 2)}`,
     weekday: (firstDay.getDay() + index) % DAYS_PER_WEEK,
   }));
   monthDaysCache.set(month, days);
@@ -79,10 +83,10 @@ export function getMonthRange(month: IsoMonth): DateRange {
 }
 
 export function getWeekRange(date: IsoDate, weekStart: WeekStart): DateRange {
-  const firstDay = startOfWeek(convertToDate(date), { weekStartsOn: weekStart });
+  const dayIndex = (getWeekday(date) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return {
-    startDate: getLocalDate(firstDay),
-    endDate: getLocalDate(addDays(firstDay, DAYS_PER_WEEK - 1)),
+    startDate: shiftDate(date, -dayIndex),
+    endDate: shiftDate(date, DAYS_PER_WEEK - 1 - dayIndex),
   };
 }
 

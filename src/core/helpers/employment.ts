@@ -34,7 +34,8 @@ export function clipToEmployment(
   currentDate: IsoDate,
 ): DateRange | null {
   const boundedRange = intersectRanges(range, getEmploymentRange(helper, currentDate));
-  const employedParts = boundedRange ? subtractRanges(boundedRange, helper.inactiveRanges) : [];
+  if (!boundedRange || helper.inactiveRanges.length === 0) return boundedRange;
+  const employedParts = subtractRanges(boundedRange, helper.inactiveRanges);
   const firstPart = employedParts[0];
   const lastPart = employedParts.at(-1);
   return firstPart && lastPart

@@ -6,7 +6,7 @@ import {
   intersectRanges,
   subtractRanges,
 } from '../dates/ranges';
-import { clipToEmployment, getEmploymentRange } from '../helpers/employment';
+import { clipToEmployment, getCreationDate, getEmploymentRange } from '../helpers/employment';
 import { getPayTermsOn } from '../helpers/payTerms';
 import type { DateRange, Helper, IsoDate, WeekStart } from '../schema';
 import { type ClosedRanges, getLastClosedDate, listClosedRanges } from './closedRanges';
@@ -16,6 +16,8 @@ export interface PeriodContext {
   closedRanges: ClosedRanges;
   weekStart: WeekStart;
   currentDate: IsoDate;
+  /** Lists consecutive weeks or months as one range, which gives the same dates but not the pay. */
+  shouldMergePeriods?: boolean;
 }
 
 /** Narrows `range` to the consecutive days around `date` that share its pay type. */
@@ -51,12 +53,34 @@ export function isDailyPeriod(helper: Helper, period: DateRange): boolean {
   return getPayTermsOn(helper, period.endDate).payType === 'daily';
 }
 
+/**
+ * As `getPayPeriod`, extended over the following periods of the same pay type in `range`. The last
+ * one can be unfinished, and those before the helper was added untracked, so they stay separate.
+ */
+function getMergedPayPeriod(
+  helper: Helper,
+  date: IsoDate,
+  weekStart: WeekStart,
+  range: DateRange,
+): DateRange {
+  const period = getPayPeriod(helper, date, weekStart, range);
+  if (period.endDate >= range.endDate || period.startDate < getCreationDate(helper)) return period;
+  const lastDate = clipToPayType(helper, range, date).endDate;
+  const lastPeriod = getPayPeriod(helper, lastDate, weekStart, range);
+  return { ...period, endDate: getMaxDate(period.endDate, shiftDate(lastPeriod.startDate, -1)) };
+}
+
 /** Lists the pay periods that share a day with `range`. Daily pay uses `range` itself. */
-function listPayPeriods(helper: Helper, range: DateRange, weekStart: WeekStart): DateRange[] {
-  let period = getPayPeriod(helper, range.startDate, weekStart, range);
+function listPayPeriods(
+  helper: Helper,
+  range: DateRange,
+  { weekStart, shouldMergePeriods }: PeriodContext,
+): DateRange[] {
+  const getPeriod = shouldMergePeriods ? getMergedPayPeriod : getPayPeriod;
+  let period = getPeriod(helper, range.startDate, weekStart, range);
   const periods = [period];
   while (period.endDate < range.endDate) {
-    period = getPayPeriod(helper, shiftDate(period.endDate, 1), weekStart, range);
+    period = getPeriod(helper, shiftDate(period.endDate, 1), weekStart, range);
     periods.push(period);
   }
   return periods;
@@ -81,16 +105,9 @@ export function listOpenPeriods(
 ): DateRange[] {
   const employedRange = intersectRanges(range, getEmploymentRange(helper, context.currentDate));
   if (!employedRange) return [];
-  return listPayPeriods(helper, employedRange, context.weekStart)
+  return listPayPeriods(helper, employedRange, context)
     .flatMap((period) => listOpenParts(helper, period, context))
     .filter((period) => containsDate(range, period.endDate));
-}
-
-/** Returns the open part of the pay period that contains today or the last working day. */
-export function getCurrentOpenPeriod(helper: Helper, context: PeriodContext): DateRange | null {
-  const { endDate } = getEmploymentRange(helper, context.currentDate);
-  const payPeriod = getPayPeriod(helper, endDate, context.weekStart);
-  return listOpenParts(helper, payPeriod, context).at(-1) ?? null;
 }
 
 /** Returns the day after the newest saved record, or the start date when there is none. */

@@ -47,17 +47,14 @@ export function calculateOpenItems(
   periods: readonly DateRange[],
   choices?: RecoveryChoices,
 ): OpenReportItem[] {
-  const [firstPeriod] = periods;
-  if (!firstPeriod) return [];
+  if (periods.length === 0) return [];
   const { currency } = data.settings;
-  // Records of the same month share its leave allowance, and those of the same week its instalment.
-  const earliestRelevantDate = shiftDate(
-    extendToWholeMonths(firstPeriod).startDate,
-    -DAYS_PER_WEEK,
-  );
-  let ledger = trimLedger(getLoadedValue(data.ledgers, helper.id), earliestRelevantDate);
+  let ledger = getLoadedValue(data.ledgers, helper.id);
 
   return periods.map((period) => {
+    // Records of the same month share its leave allowance, and those of the same week its instalment.
+    const relevantDate = shiftDate(extendToWholeMonths(period).startDate, -DAYS_PER_WEEK);
+    ledger = trimLedger(ledger, relevantDate);
     const breakdown = calculatePeriodSalary(data, helper, ledger, period, choices);
     const id = `provisional/${period.startDate}`;
     ledger = addSalaryRecord(helper, ledger, breakdown, { id, currency });

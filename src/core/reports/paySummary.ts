@@ -1,5 +1,5 @@
 import { sumBy, upsertById } from '../collections';
-import { compareDates, containsDate, subtractRanges } from '../dates/ranges';
+import { compareDates, containsDate, mergeAdjacentRanges, subtractRanges } from '../dates/ranges';
 import { calculateBalances, type CurrencyAmount } from '../ledger/balances';
 import type { DateRange, IsoDate, Ledger, MinorUnits } from '../schema';
 import type { OpenReportItem } from './calculateReport';
@@ -26,7 +26,8 @@ export function splitAtDuePeriods(
   openPeriods: readonly DateRange[],
   duePeriods: readonly DateRange[],
 ): DateRange[] {
-  const remainingPeriods = openPeriods.flatMap((period) => subtractRanges(period, duePeriods));
+  const dueRanges = mergeAdjacentRanges(duePeriods);
+  const remainingPeriods = openPeriods.flatMap((period) => subtractRanges(period, dueRanges));
   return [...duePeriods, ...remainingPeriods].sort((left, right) =>
     compareDates(left.startDate, right.startDate),
   );

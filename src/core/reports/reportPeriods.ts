@@ -20,6 +20,9 @@ import type { DateRange, Helper, IsoDate } from '../schema';
 export type ReportScope =
   { kind: 'range'; range: DateRange } | { kind: 'due' | 'sinceLastClose' | 'unclosed' };
 
+export const DUE_SCOPE: ReportScope = { kind: 'due' };
+export const OPEN_PERIODS_SCOPE: ReportScope = { kind: 'unclosed' };
+
 export interface HelperPeriods {
   helper: Helper;
   /** Open periods, oldest first. */
@@ -46,6 +49,11 @@ export function listCandidatePeriods(
   context: PeriodContext,
 ): HelperPeriods[] {
   return helpers.map((helper) => ({ helper, periods: listScopePeriods(helper, scope, context) }));
+}
+
+/** As `listCandidatePeriods`, for every helper's due dates. Unclosed years add no time. */
+export function listDueRanges(context: PeriodContext): HelperPeriods[] {
+  return listCandidatePeriods(context.helpers, DUE_SCOPE, { ...context, shouldMergePeriods: true });
 }
 
 /** As `listCandidatePeriods`, for the open periods before each helper's first of `helperPeriods`. */

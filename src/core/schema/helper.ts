@@ -21,16 +21,6 @@ export type PayType = (typeof PAY_TYPES)[number];
 export type SundayPremiumType = (typeof SUNDAY_PREMIUM_TYPES)[number];
 export type PayslipLanguage = (typeof PAYSLIP_LANGUAGES)[number];
 
-const SUNDAY_PREMIUM_VALUE_SCHEMAS: Record<SundayPremiumType, z.ZodNumber> = {
-  none: z.number(),
-  multiplier: z
-    .number('Enter a number from 1 to 5.')
-    .min(1)
-    .max(5)
-    .refine((value) => Number(value.toFixed(2)) === value, 'Use at most 2 decimals.'),
-  fixedExtra: z.int('Enter zero or more.').min(0).max(MAX_AMOUNT, 'This amount is too large.'),
-};
-
 const payTermsSchema = z.object({
   payType: z.enum(PAY_TYPES),
   rate: positiveAmountSchema,
@@ -44,12 +34,23 @@ const payTermsSchema = z.object({
 
 export type PayTerms = z.infer<typeof payTermsSchema>;
 
-function checkSundayPremium(terms: PayTerms, context: z.RefinementCtx): void {
-  const valueSchema = SUNDAY_PREMIUM_VALUE_SCHEMAS[terms.sundayPremiumType];
-  const issue = valueSchema.safeParse(terms.sundayPremiumValue).error?.issues[0];
-  if (issue) {
-    context.addIssue({ code: 'custom', path: ['sundayPremiumValue'], message: issue.message });
-  }
+function findMultiplierError(multiplier: number): string | null {
+  if (multiplier < 1 || multiplier > 5) return 'Enter a number from 1 to 5.';
+  return Number(multiplier.toFixed(2)) === multiplier ? null : 'Use at most 2 decimals.';
+}
+
+function findFixedExtraError(amount: number): string | null {
+  if (!Number.isInteger(amount) || amount < 0) return 'Enter zero or more.';
+  return amount <= MAX_AMOUNT ? null : 'This amount is too large.';
+}
+
+function checkSundayPremium({ value, issues }: z.core.ParsePayload<PayTerms>): void {
+  const { sundayPremiumType, sundayPremiumValue: input } = value;
+  if (sundayPremiumType === 'none') return;
+  const findError = sundayPremiumType === 'multiplier' ? findMultiplierError : findFixedExtraError;
+  const message = findError(input);
+  if (message)
+    issues.push({ code: 'custom', path: ['sundayPremiumValue'], message, input, continue: true });
 }
 
 function isOrderedByEndDate(items: readonly { endDate: string }[]): boolean {
@@ -79,7 +80,7 @@ const helperInputShape = {
 };
 
 /** The fields that Helper Form edits. */
-export const helperInputSchema = z.object(helperInputShape).superRefine(checkSundayPremium);
+export const helperInputSchema = z.object(helperInputShape).check(checkSundayPremium);
 
 export const helperSchema = z
   .object({
@@ -94,13 +95,13 @@ export const helperSchema = z
       .default([]),
     /** Oldest first. The top-level pay terms apply after the last `endDate`. */
     previousPayTerms: z
-      .array(payTermsSchema.extend({ endDate: dateSchema }).superRefine(checkSundayPremium))
+      .array(payTermsSchema.extend({ endDate: dateSchema }).check(checkSundayPremium))
       .refine(isOrderedByEndDate, 'The earlier pay terms are out of order.')
       .default([]),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
-  .superRefine(checkSundayPremium)
+  .check(checkSundayPremium)
   .refine((helper) => helper.endDate === null || helper.startDate <= helper.endDate, {
     path: ['endDate'],
     error: 'The last working day cannot be before the start date.',

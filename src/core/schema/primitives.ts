@@ -14,11 +14,16 @@ export const MAX_AMOUNT: MinorUnits = 10_000_000_000;
 export const MAX_DATE: IsoDate = '2199-12-31';
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 1000;
+const MAX_ID_LENGTH = 200;
 
-export const idSchema = z.string().min(1).max(200);
-export const dateSchema = z.iso
-  .date('Choose a real date.')
-  .regex(/^(19|20|21)/, 'Choose a year from 1900 to 2199.');
+// Each zod check adds to the start-up time, so the most frequent fields combine theirs.
+export const idSchema = z.string().refine((id) => id !== '' && id.length <= MAX_ID_LENGTH);
+export const dateSchema = z
+  .string()
+  .regex(
+    new RegExp(`^(?=19|20|21)${z.regexes.date.source}`),
+    'Choose a real date from 1900 to 2199.',
+  );
 export const timestampSchema = z.iso.datetime({ offset: true });
 export const currencySchema = z.string().refine(isKnownCurrency, 'Choose a known currency.');
 
@@ -30,8 +35,7 @@ export const positiveAmountSchema = z
 /** One line of text: a pasted line break or tab becomes a space. */
 export const shortTextSchema = z
   .string()
-  .overwrite((text) => text.replace(/\p{Cc}+/gu, ' '))
-  .trim()
+  .overwrite((text) => text.replace(/\p{Cc}+/gu, ' ').trim())
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 
 export const noteSchema = z
