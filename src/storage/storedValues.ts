@@ -26,7 +26,6 @@ export const storedClosedRangesSchema = z.array(
 );
 
 export const storedPendingActionsSchema = z.object({
-  // A malformed action is dropped, so that it blocks neither the others nor the start-up.
   actions: z.array(z.unknown()).transform(parsePendingActions),
   appliedActionIds: z.array(idSchema),
 });
@@ -39,11 +38,11 @@ export const storedAttendanceDaySchema = z.object({
 export type StoredAttendanceDay = z.infer<typeof storedAttendanceDaySchema>;
 
 // A compiled schema validates about six times as fast, but compiling takes a few milliseconds,
-// which a household's short values would not repay at start-up.
+// which exceeds the time saved on short values.
 const MIN_TEXT_LENGTH_TO_COMPILE = 4000;
 const compileSchema = memoizeByIdentity((schema: z.ZodType) => z.compile(schema));
 
-/** Returns the form of `schema` that validates all of `texts` sooner. */
+/** Returns `schema`, compiled when the total length of `texts` makes that faster. */
 export function selectSchema<T>(
   schema: z.ZodType<T>,
   texts: readonly (string | null | undefined)[],

@@ -1,18 +1,20 @@
 import type { Page } from 'playwright-core';
 
 import type { Scene } from '../scene';
-import { openTab, pressButton, scrollToText, selectOption, typeInField } from '../steps';
-
-async function openRow(page: Page, name: RegExp): Promise<void> {
-  await openTab(page, 'Settings');
-  await pressButton(page, name);
-}
+import {
+  openScreen,
+  openTab,
+  pressButton,
+  scrollToText,
+  selectOption,
+  typeInField,
+} from '../steps';
 
 /** Returns the path of the downloaded file. */
 async function exportBackup(page: Page): Promise<string> {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    openRow(page, /^Export backup/),
+    openScreen(page, 'Settings', /^Export backup/),
   ]);
   return download.path();
 }
@@ -20,7 +22,7 @@ async function exportBackup(page: Page): Promise<string> {
 async function importFile(page: Page, filePath: string): Promise<void> {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    openRow(page, /^Import backup/),
+    openScreen(page, 'Settings', /^Import backup/),
   ]);
   await fileChooser.setFiles(filePath);
 }
@@ -35,17 +37,17 @@ export const scenes: Scene[] = [
       await scrollToText(page, 'About');
     },
   },
-  { name: 'settings-currency', prepare: (page) => openRow(page, /^Currency/) },
+  { name: 'settings-currency', prepare: (page) => openScreen(page, 'Settings', /^Currency/) },
   {
     name: 'settings-rounding',
     sample: 'extremes',
     prepare: async (page) => {
-      await openRow(page, /^Currency/);
+      await openScreen(page, 'Settings', /^Currency/);
       await typeInField(page, 'Search currencies', 'yen');
       await selectOption(page, /^JPY/);
     },
   },
-  { name: 'settings-employer', prepare: (page) => openRow(page, /^Employer name/) },
+  { name: 'settings-employer', prepare: (page) => openScreen(page, 'Settings', /^Employer name/) },
   {
     name: 'settings-export',
     sample: 'household',
@@ -66,7 +68,7 @@ export const scenes: Scene[] = [
   {
     name: 'settings-erase',
     sample: 'household',
-    prepare: (page) => openRow(page, /^Erase all data/),
+    prepare: (page) => openScreen(page, 'Settings', /^Erase all data/),
   },
   { name: 'backup-reminder', sample: 'household', date: '2026-08-03' },
 ];

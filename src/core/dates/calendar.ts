@@ -49,6 +49,7 @@ export function getWeekday(date: IsoDate): number {
 }
 
 export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
+  // Indexing the cached month avoids Date arithmetic whenever the result is in the same month.
   const dayInSameMonth = listMonthDays(getMonth(date))[getDayOfMonth(date) - 1 + dayCount];
   return dayInSameMonth?.date ?? getLocalDate(addDays(convertToDate(date), dayCount));
 }

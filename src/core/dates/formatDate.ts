@@ -15,7 +15,7 @@ const DATE_PATTERNS = {
   monthYear: 'MMMM yyyy',
 } as const;
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Indexed by weekday: 0 is Sunday. */
 export const WEEKDAY_NAMES = [

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { formatDateList } from '../payslip/formatDateList';
+import { formatDateList } from '../dates/formatDateList';
 import type { UnmarkedDay } from '../reports/reportItems';
 import { formatCount } from '../text';
 

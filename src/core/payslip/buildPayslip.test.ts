@@ -197,7 +197,7 @@ describe('payments', () => {
 });
 
 describe('languages', () => {
-  test.each([
+  describe.each([
     ['en', 'Base pay', '₹500.00 × 30 days', 'June 2026'],
     ['hi', 'मूल वेतन', '₹500.00 × 30 दिन', 'जून 2026'],
     ['es', 'Sueldo base', '₹500.00 × 30 días', 'junio 2026'],
@@ -207,8 +207,13 @@ describe('languages', () => {
   ])('a saved record is translated to %s', (payslipLanguage, label, detail, period) => {
     const payslip = createPayslip({ helper: { payslipLanguage }, isClosed: true });
 
-    expect(payslip.payRows[0]).toMatchObject({ label, detail });
-    expect(payslip.identityRows[1].value).toBe(period);
+    test('in its pay rows', () => {
+      expect(payslip.payRows[0]).toMatchObject({ label, detail });
+    });
+
+    test('in its month name', () => {
+      expect(payslip.identityRows[1].value).toBe(period);
+    });
   });
 
   test("the language option overrides the helper's", () => {

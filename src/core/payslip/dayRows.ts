@@ -1,5 +1,5 @@
+import { formatDateList } from '../dates/formatDateList';
 import type { DayKind, SalaryBreakdown, UnpaidDay } from '../schema';
-import { formatDateList } from './formatDateList';
 import type { PayslipRow } from './payslip';
 import type { PayslipFormatter } from './payslipFormatter';
 

@@ -16,7 +16,7 @@ export interface PeriodContext {
   closedRanges: ClosedRanges;
   weekStart: WeekStart;
   currentDate: IsoDate;
-  /** Lists consecutive weeks or months as one range, which gives the same dates but not the pay. */
+  /** Merges consecutive weeks or months into one range. Valid for dates, not for salaries. */
   shouldMergePeriods?: boolean;
 }
 
@@ -55,7 +55,7 @@ export function isDailyPeriod(helper: Helper, period: DateRange): boolean {
 
 /**
  * As `getPayPeriod`, extended over the following periods of the same pay type in `range`. The last
- * one can be unfinished, and those before the helper was added untracked, so they stay separate.
+ * period can be unfinished and those before the creation date can be untracked, so neither merges.
  */
 function getMergedPayPeriod(
   helper: Helper,

@@ -27,7 +27,10 @@ export function listRangesToInspect(
   });
 }
 
-/** Drops those periods. A daily period from before the helper was added starts at its first entry. */
+/**
+ * Drops each daily gap and each period before the helper's creation date that has no entry. A daily
+ * period that starts before the creation date is clipped to its first entry or to that date.
+ */
 export function excludeUntrackedDays(
   helper: Helper,
   periods: readonly DateRange[],

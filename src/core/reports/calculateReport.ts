@@ -52,9 +52,9 @@ export function calculateOpenItems(
   let ledger = getLoadedValue(data.ledgers, helper.id);
 
   return periods.map((period) => {
-    // Records of the same month share its leave allowance, and those of the same week its instalment.
-    const relevantDate = shiftDate(extendToWholeMonths(period).startDate, -DAYS_PER_WEEK);
-    ledger = trimLedger(ledger, relevantDate);
+    // Records of one month share a leave allowance, and records of one week share an instalment.
+    const cutoffDate = shiftDate(extendToWholeMonths(period).startDate, -DAYS_PER_WEEK);
+    ledger = trimLedger(ledger, cutoffDate);
     const breakdown = calculatePeriodSalary(data, helper, ledger, period, choices);
     const id = `provisional/${period.startDate}`;
     ledger = addSalaryRecord(helper, ledger, breakdown, { id, currency });

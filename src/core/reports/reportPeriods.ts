@@ -51,7 +51,7 @@ export function listCandidatePeriods(
   return helpers.map((helper) => ({ helper, periods: listScopePeriods(helper, scope, context) }));
 }
 
-/** As `listCandidatePeriods`, for every helper's due dates. Unclosed years add no time. */
+/** Lists every helper's due dates as merged ranges, in time independent of the period count. */
 export function listDueRanges(context: PeriodContext): HelperPeriods[] {
   return listCandidatePeriods(context.helpers, DUE_SCOPE, { ...context, shouldMergePeriods: true });
 }

@@ -13,9 +13,9 @@ import type {
 } from '../schema';
 import { type ClassifiedDay, PAYABLE_FRACTIONS } from './classifyDays';
 
-type CalculatedLineKind = Exclude<SalaryLine['kind'], 'other'>;
+export type CalculatedLineKind = Exclude<SalaryLine['kind'], 'other'>;
 
-const LINE_LABELS: Record<CalculatedLineKind, string> = {
+export const LINE_LABELS: Record<CalculatedLineKind, string> = {
   base: 'Base pay',
   sundayPremium: 'Sunday premium',
   bonus: 'Bonus',

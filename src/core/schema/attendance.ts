@@ -21,7 +21,7 @@ export const attendanceEntrySchema = z.object({
 export const dayNoteSchema = z.object({ helperId: idSchema, date: dateSchema, note: noteSchema });
 
 /** A widget tap that has not been applied yet. */
-export const pendingActionSchema = z.object({
+const pendingActionSchema = z.object({
   id: idSchema,
   helperId: idSchema,
   date: dateSchema,

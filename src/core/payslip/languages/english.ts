@@ -1,5 +1,6 @@
 import { enUS } from 'date-fns/locale/en-US';
 
+import { LINE_LABELS } from '../../salary/salaryLines';
 import type { PayslipStrings } from './payslipStrings';
 
 export const ENGLISH_STRINGS: PayslipStrings = {
@@ -34,13 +35,7 @@ export const ENGLISH_STRINGS: PayslipStrings = {
   unworkedHalfDay: 'Half day not worked',
 
   payHeading: 'Pay',
-  lineKinds: {
-    base: 'Base pay',
-    sundayPremium: 'Sunday premium',
-    bonus: 'Bonus',
-    deduction: 'Deduction',
-    advanceRecovery: 'Advance recovery',
-  },
+  lineKinds: LINE_LABELS,
   day: { one: 'day', other: 'days' },
   sunday: { one: 'Sunday', other: 'Sundays' },
   grossPay: 'Gross pay',

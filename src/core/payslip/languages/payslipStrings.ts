@@ -1,6 +1,7 @@
 import type { Locale } from 'date-fns';
 
-import type { DayKind, PaymentMethod, SalaryLine } from '../../schema';
+import type { CalculatedLineKind } from '../../salary/salaryLines';
+import type { DayKind, PaymentMethod } from '../../schema';
 
 export interface PluralForms {
   one: string;
@@ -30,7 +31,7 @@ export interface PayslipStrings {
   unworkedHalfDay: string;
 
   payHeading: string;
-  lineKinds: Record<Exclude<SalaryLine['kind'], 'other'>, string>;
+  lineKinds: Record<CalculatedLineKind, string>;
   day: PluralForms;
   sunday: PluralForms;
   grossPay: string;

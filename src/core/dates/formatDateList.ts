@@ -1,10 +1,10 @@
 import type { Locale } from 'date-fns';
 
 import { groupBy } from '../collections';
-import { getDayOfMonth, getMonth } from '../dates/calendar';
-import { formatDate } from '../dates/formatDate';
-import { mergeAdjacentRanges } from '../dates/ranges';
 import type { DateRange, IsoDate } from '../schema';
+import { getDayOfMonth, getMonth } from './calendar';
+import { formatDate } from './formatDate';
+import { mergeAdjacentRanges } from './ranges';
 
 function formatDaySpan({ startDate, endDate }: DateRange): string {
   const firstDay = String(getDayOfMonth(startDate));
