@@ -21,6 +21,9 @@ interface ProgressDialogControls {
   progressDialog: ReactElement | null;
 }
 
+/** A large import reports hundreds of fractions, and rendering each would double its time. */
+const MIN_FRACTION_STEP = 0.1;
+
 export function useProgressDialog(): ProgressDialogControls {
   const { colors } = useTheme();
   const [progress, setProgress] = useState<Progress | null>(null);
@@ -29,9 +32,16 @@ export function useProgressDialog(): ProgressDialogControls {
     title: string,
     task: (onProgress: ProgressListener) => Promise<T>,
   ): Promise<T> {
+    let nextFraction = 0;
+    function handleProgress(fraction: number): void {
+      if (fraction < nextFraction) return;
+      nextFraction = Math.min(1, fraction + MIN_FRACTION_STEP);
+      setProgress({ title, fraction });
+    }
+
     setProgress({ title, fraction: null });
     try {
-      return await task((fraction) => setProgress({ title, fraction }));
+      return await task(handleProgress);
     } finally {
       setProgress(null);
     }

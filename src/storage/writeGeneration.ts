@@ -1,11 +1,11 @@
 import { NO_PENDING_ACTIONS, type RootData } from '../core/appData';
-import { groupIntoDays } from '../core/attendance/attendanceDay';
+import { groupAttendanceByDate } from '../core/attendance/attendanceDay';
 import { splitIntoChunks } from '../core/collections';
 import { buildLedgers } from '../core/ledger/ledger';
 import { updateClosedRanges } from '../core/periods/closedRanges';
 import { type Dataset, SCHEMA_VERSION } from '../core/schema';
 import type { Connection, OpenedGeneration } from './connection';
-import { METADATA_KEY } from './keys';
+import { getItemKey, METADATA_KEY } from './keys';
 import type { KeyValueStore } from './keyValueStore';
 import type { ProgressListener, ReplaceOptions } from './repository';
 import { captureFailure } from './storageFailure';
@@ -27,15 +27,25 @@ export async function writeGeneration(
   const ledgers = buildLedgers(dataset);
   const closedRanges = updateClosedRanges(new Map(), ledgers);
   const rootData: RootData = { settings, helpers, closedRanges, pendingActions };
-  const history = { attendanceDays: groupIntoDays(dataset), ledgers, salaryRecords };
+  const history = [
+    ...encodeAttendance(generation, dataset),
+    ...encodeChanges(connection, { ledgers, salaryRecords }),
+  ];
 
-  await writeHistory(store, encodeChanges(connection, history), onProgress);
+  await writeHistory(store, history, onProgress);
   await writeEntries(store, [
     ...encodeChanges(connection, rootData),
     [METADATA_KEY, { schemaVersion: SCHEMA_VERSION, generation }],
   ]);
   onProgress?.(1);
   return { connection, rootData };
+}
+
+function encodeAttendance(generation: string, dataset: Dataset): StoredEntry[] {
+  return groupAttendanceByDate(dataset).map(({ date, entries, dayNotes }) => [
+    getItemKey(generation, 'attendance', date),
+    { entries, dayNotes },
+  ]);
 }
 
 function createGenerationId(): string {

@@ -1,5 +1,8 @@
 import { type AppData, createAppData, NO_PENDING_ACTIONS } from '../../src/core/appData';
-import { createAttendanceDay, groupIntoDays } from '../../src/core/attendance/attendanceDay';
+import {
+  createAttendanceDay,
+  groupAttendanceByDate,
+} from '../../src/core/attendance/attendanceDay';
 import { buildLedgers, createEmptyLedger } from '../../src/core/ledger/ledger';
 import { updateClosedRanges } from '../../src/core/periods/closedRanges';
 import { createSuccess, SUCCESS } from '../../src/core/result';
@@ -26,7 +29,9 @@ export function createMemoryRepository(): Repository {
     const ledgers = buildLedgers(dataset);
     const closedRanges = updateClosedRanges(new Map(), ledgers);
     data = applyChanges(createAppData({ settings, helpers, closedRanges, pendingActions }), {
-      attendanceDays: groupIntoDays(dataset),
+      attendanceDays: groupAttendanceByDate(dataset).map(({ date, entries, dayNotes }) =>
+        createAttendanceDay(date, entries, dayNotes),
+      ),
       ledgers,
       salaryRecords,
     });

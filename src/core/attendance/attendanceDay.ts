@@ -23,13 +23,17 @@ export function createAttendanceDay(
   };
 }
 
-export function groupIntoDays(dataset: Dataset): AttendanceDay[] {
+export function groupAttendanceByDate(
+  dataset: Dataset,
+): { date: IsoDate; entries: AttendanceEntry[]; dayNotes: DayNote[] }[] {
   const entries = groupBy(dataset.attendanceEntries, (entry) => entry.date);
   const dayNotes = groupBy(dataset.dayNotes, (dayNote) => dayNote.date);
   const dates = new Set([...entries.keys(), ...dayNotes.keys()]);
-  return Array.from(dates, (date) =>
-    createAttendanceDay(date, entries.get(date), dayNotes.get(date)),
-  );
+  return Array.from(dates, (date) => ({
+    date,
+    entries: entries.get(date) ?? [],
+    dayNotes: dayNotes.get(date) ?? [],
+  }));
 }
 
 export function getDayStatus(day: AttendanceDay | undefined, helperId: string): DayStatus {
