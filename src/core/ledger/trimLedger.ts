@@ -18,6 +18,16 @@ const getUnsettledItems = memoizeByIdentity((ledger: Ledger): Ledger => {
   };
 });
 
+/** When false, a period that ends on `date` can take no adjustment and no credit. */
+export function hasUnsettledItemsOn(ledger: Ledger, date: IsoDate): boolean {
+  const { adjustments, payments, salaryRecords } = getUnsettledItems(ledger);
+  return (
+    payments.length > 0 ||
+    salaryRecords.length > 0 ||
+    adjustments.some((adjustment) => adjustment.date <= date)
+  );
+}
+
 /** Lists the records that end on or after `date`, in time proportional to their number. */
 export function listRecordsSince(ledger: Ledger, date: IsoDate): SalaryRecordSummary[] {
   const { salaryRecords } = ledger;

@@ -4,7 +4,7 @@ import { compareDates } from '../dates/ranges';
 import type { CurrencyAmount } from '../ledger/balances';
 import { addSalaryRecord } from '../ledger/closing';
 import { getPaymentStatus, type PaymentStatus } from '../ledger/payments';
-import { listRecordsSince, trimLedger } from '../ledger/trimLedger';
+import { hasUnsettledItemsOn, listRecordsSince, trimLedger } from '../ledger/trimLedger';
 import type { RecoveryChoices } from '../salary/allocateAdjustments';
 import type { Salary } from '../salary/calculateSalary';
 import type {
@@ -40,18 +40,20 @@ export type ReportItem = OpenReportItem | ClosedReportItem;
 /**
  * Calculates `periods` as if they were closed and paid in order, so that an adjustment or a credit
  * counts once and closing them all gives exactly these amounts. `choices` apply to each period.
+ * `precedingPeriods` are closed first, but return no item.
  */
 export function calculateOpenItems(
   data: ReportData,
   helper: Helper,
   periods: readonly DateRange[],
   choices?: RecoveryChoices,
+  precedingPeriods: readonly DateRange[] = [],
 ): OpenReportItem[] {
   if (periods.length === 0) return [];
   const { currency } = data.settings;
   let ledger = getLoadedValue(data.ledgers, helper.id);
 
-  return periods.map((period) => {
+  function closeProvisionally(period: DateRange): OpenReportItem {
     // Records of one month share a leave allowance, and records of one week share an instalment.
     const cutoffDate = shiftDate(extendToWholeMonths(period).startDate, -DAYS_PER_WEEK);
     ledger = trimLedger(ledger, cutoffDate);
@@ -64,7 +66,12 @@ export function calculateOpenItems(
       amount: paymentStatus.dueAmount,
     });
     return { helper, currency, paymentStatus, salaryRecordId: null, breakdown };
-  });
+  }
+
+  for (const period of precedingPeriods) {
+    if (hasUnsettledItemsOn(ledger, period.endDate)) closeProvisionally(period);
+  }
+  return periods.map(closeProvisionally);
 }
 
 function addProvisionalPayment(
@@ -122,8 +129,8 @@ export function calculateReport(
       createClosedItem(helper, ledger, getLoadedValue(data.salaryRecords, id)),
     );
     const hiddenPeriods = precedingPeriodsByHelperId.get(helper.id) ?? [];
-    const openItems = calculateOpenItems(data, helper, [...hiddenPeriods, ...periods]);
-    return [...closedItems, ...openItems.slice(hiddenPeriods.length)].sort((left, right) =>
+    const openItems = calculateOpenItems(data, helper, periods, undefined, hiddenPeriods);
+    return [...closedItems, ...openItems].sort((left, right) =>
       compareDates(left.breakdown.periodStart, right.breakdown.periodStart),
     );
   });
