@@ -15,7 +15,7 @@ import { calculateOpenItems } from './calculateReport';
 
 const APRIL_BOUNDS = { periodStart: '2026-04-01', periodEnd: '2026-04-30' };
 const MAY = { startDate: '2026-05-01', endDate: '2026-05-31' };
-const HELPER = createHelper({ payType: 'daily', rate: 100_00 });
+const HELPER = createHelper({ payType: 'daily', rate: 100_00, startDate: '2026-04-01' });
 
 /** May is open too. The helper earns 3,100 in May and 3,000 in June. */
 function calculateDueInJune(ledgerFields: Partial<Ledger>) {
