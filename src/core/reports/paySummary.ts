@@ -1,7 +1,7 @@
 import { sumBy, upsertById } from '../collections';
 import { compareDates, containsDate, mergeAdjacentRanges, subtractRanges } from '../dates/ranges';
 import { calculateBalances, type CurrencyAmount } from '../ledger/balances';
-import type { DateRange, IsoDate, Ledger, MinorUnits } from '../schema';
+import type { DateRange, Helper, IsoDate, Ledger, MinorUnits, Settings } from '../schema';
 import type { OpenReportItem } from './calculateReport';
 
 /** What one helper and the employer owe each other. */
@@ -77,4 +77,13 @@ export function summarizePay(
     carriedDeductions: deductionBalance - sumBy(salaries, (salary) => salary.deductions),
     carriedBonuses: bonusBalance - sumBy(salaries, (salary) => salary.bonuses),
   };
+}
+
+/** Only an overpayment in this currency counts toward later pay. Null when no close will follow. */
+export function getNextCloseCurrency(
+  helper: Helper,
+  summary: PaySummary,
+  settings: Settings,
+): string | null {
+  return helper.archived && summary.itemToClose === null ? null : settings.currency;
 }

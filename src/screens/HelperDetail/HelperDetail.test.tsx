@@ -4,6 +4,7 @@ import {
   createAdjustment,
   createEntries,
   createHelper,
+  createPayment,
   createSalaryRecord,
   HELPER_ID,
 } from '../../../test/builders';
@@ -122,6 +123,33 @@ test('an amount due keeps the currency of its record', async () => {
   });
 
   expect(screen.getByLabelText(/^Still due: €40.00/)).toBeOnTheScreen();
+});
+
+describe('an overpayment', () => {
+  const salaryRecords = [createSalaryRecord({ gross: 600_00, net: 600_00 })];
+  const payments = [createPayment({ amount: 1000_00 })];
+
+  test('in the current currency counts at the next close', async () => {
+    await renderHelperDetail({ salaryRecords, payments });
+
+    expect(screen.getByLabelText('Paid ahead: ₹400.00, Counts when you close')).toBeOnTheScreen();
+  });
+
+  test('in an earlier currency is owed to the employer', async () => {
+    await renderHelperDetail({
+      salaryRecords: [createSalaryRecord({ currency: 'EUR', gross: 600_00, net: 600_00 })],
+      payments: [createPayment({ currency: 'EUR', amount: 1000_00 })],
+    });
+
+    expect(screen.getByLabelText(/^Overpaid: €400.00, Owed to you/)).toBeOnTheScreen();
+  });
+
+  test('after the final settlement is owed to the employer', async () => {
+    const helpers = [createHelper({ archived: true, endDate: '2026-06-30' })];
+    await renderHelperDetail({ helpers, salaryRecords, payments });
+
+    expect(screen.getByLabelText(/^Overpaid: ₹400.00, Owed to you/)).toBeOnTheScreen();
+  });
 });
 
 test('long notes are shown in full after "Show more"', async () => {

@@ -83,6 +83,17 @@ describe('a payment', () => {
   });
 });
 
+test('an overpayment in an earlier currency names the currency that it counts in', async () => {
+  await openJuneRecord({
+    salaryRecords: [createSalaryRecord({ currency: 'EUR', gross: 600_00, net: 600_00 })],
+    payments: [createPayment({ currency: 'EUR', amount: 1000_00 })],
+  });
+
+  expect(
+    screen.getByLabelText('Overpaid: €400.00, Counts only toward other pay in EUR.'),
+  ).toBeOnTheScreen();
+});
+
 describe('reopening', () => {
   /** Earnings of 5,000.00 less an advance of 1,000.00, paid in full. */
   async function closeJune() {

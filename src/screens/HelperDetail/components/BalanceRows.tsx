@@ -6,22 +6,47 @@ import { sumBy } from '../../../core/collections';
 import { formatDateRange } from '../../../core/dates/formatDate';
 import type { CurrencyAmount } from '../../../core/ledger/balances';
 import { getCoveredRange } from '../../../core/payslip/coverage';
-import type { PaySummary } from '../../../core/reports/paySummary';
+import { getNextCloseCurrency, type PaySummary } from '../../../core/reports/paySummary';
+import type { Helper } from '../../../core/schema';
+import { useSettings } from '../../../hooks/useAppData';
 import { type MoneyFormatter, useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 
 type Row = ComponentProps<typeof LabelValueRow>;
 
-function buildDueRow({ amount, currency }: CurrencyAmount, formatMoney: MoneyFormatter): Row {
-  const value = formatMoney(Math.abs(amount), currency);
-  return amount > 0
-    ? { label: 'Still due', value, valueColor: 'warning', caption: 'Closed, but not paid yet' }
-    : { label: 'Paid ahead', value, caption: 'Counts when you close' };
+interface BalanceRowsProps {
+  helper: Helper;
+  summary: PaySummary;
 }
 
-function buildRows(summary: PaySummary, formatMoney: MoneyFormatter): Row[] {
+function buildDueRow(
+  { amount, currency }: CurrencyAmount,
+  nextCloseCurrency: string | null,
+  formatMoney: MoneyFormatter,
+): Row {
+  const value = formatMoney(Math.abs(amount), currency);
+  if (amount > 0) {
+    return {
+      label: 'Still due',
+      value,
+      valueColor: 'warning',
+      caption: 'Closed, but not paid yet',
+    };
+  }
+  return currency === nextCloseCurrency
+    ? { label: 'Paid ahead', value, caption: 'Counts when you close' }
+    : { label: 'Overpaid', value, caption: "Owed to you. It won't be taken off later pay" };
+}
+
+function buildRows(
+  summary: PaySummary,
+  nextCloseCurrency: string | null,
+  formatMoney: MoneyFormatter,
+): Row[] {
   const { earlierItems, advanceBalance, carriedAdvances, carriedDeductions, carriedBonuses } =
     summary;
-  const rows = summary.dueAmounts.map((dueAmount) => buildDueRow(dueAmount, formatMoney));
+  const rows = summary.dueAmounts.map((dueAmount) =>
+    buildDueRow(dueAmount, nextCloseCurrency, formatMoney),
+  );
   if (earlierItems.length > 0) {
     rows.push({
       label: 'Not closed yet',
@@ -58,8 +83,10 @@ function buildRows(summary: PaySummary, formatMoney: MoneyFormatter): Row[] {
 }
 
 /** What is owed either way, apart from the current period's estimate. */
-export function BalanceRows({ summary }: { summary: PaySummary }): ReactElement | null {
-  const rows = buildRows(summary, useMoneyFormatter());
+export function BalanceRows({ helper, summary }: BalanceRowsProps): ReactElement | null {
+  const settings = useSettings();
+  const formatMoney = useMoneyFormatter();
+  const rows = buildRows(summary, getNextCloseCurrency(helper, summary, settings), formatMoney);
   if (rows.length === 0) return null;
   return (
     <>

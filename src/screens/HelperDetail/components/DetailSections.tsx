@@ -45,7 +45,7 @@ export function DetailSections({
     >
       <ProfileCard helper={helper} />
       {paySummary.value ? (
-        <PayOverview summary={paySummary.value} ledger={ledger} />
+        <PayOverview helper={helper} ledger={ledger} summary={paySummary.value} />
       ) : (
         <LoadFallback loadState={paySummary} />
       )}

@@ -4,27 +4,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import type { HelperLedger } from '../../../components/HelperLedgerLoader';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/tokens';
 import { formatDate } from '../../../core/dates/formatDate';
 import type { PaySummary } from '../../../core/reports/paySummary';
 import { listAmountsDue } from '../../../core/reports/savedRecords';
-import type { Ledger } from '../../../core/schema';
 import { BalanceRows } from './BalanceRows';
 import { EstimateCard } from './EstimateCard';
 
-export function PayOverview({
-  summary,
-  ledger,
-}: {
+interface PayOverviewProps extends HelperLedger {
   summary: PaySummary;
-  ledger: Ledger;
-}): ReactElement {
+}
+
+export function PayOverview({ helper, ledger, summary }: PayOverviewProps): ReactElement {
   const navigation = useNavigation();
   const balances = (
     <>
-      <BalanceRows summary={summary} />
+      <BalanceRows helper={helper} summary={summary} />
       {listAmountsDue(ledger).length > 0 ? (
         <Button
           label="See unpaid records"

@@ -7,6 +7,7 @@ import { PaymentRow } from '../../../components/salary/PaymentRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { ENGLISH_STRINGS } from '../../../core/payslip/languages/english';
 import type { ClosedReportItem } from '../../../core/reports/calculateReport';
+import { useSettings } from '../../../hooks/useAppData';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 
 export function PaymentsSection({
@@ -14,6 +15,7 @@ export function PaymentsSection({
 }: {
   item: ClosedReportItem;
 }): ReactElement | null {
+  const settings = useSettings();
   const formatMoney = useMoneyFormatter();
   const { payments, creditAmount, dueAmount, overpaidAmount } = paymentStatus;
   if (payments.length === 0 && creditAmount === 0) return null;
@@ -35,7 +37,11 @@ export function PaymentsSection({
           <LabelValueRow
             label="Overpaid"
             value={formatMoney(overpaidAmount, currency)}
-            caption="Counts toward the pay for other periods."
+            caption={
+              currency === settings.currency
+                ? 'Counts toward the pay for other periods.'
+                : `Counts only toward other pay in ${currency}.`
+            }
             isEmphasized
           />
         ) : (
