@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { isBackupReminderDue } from '../core/backup/backupReminder';
+import { formatTimestampDate } from '../core/dates/formatDate';
 import { useAppData, useCurrentDate, useSettings } from '../hooks/useAppData';
 import { useBusyAction } from '../hooks/useBusyAction';
 import { useRuntime } from '../hooks/useRuntime';
 import { dismissBackupReminder } from '../state/commands/settings';
-import { formatExportDate } from './backup/formatExportDate';
 import { useBackupExport } from './backup/useBackupExport';
 import { IconButton } from './IconButton';
 import { LinkCard } from './LinkCard';
@@ -32,7 +32,9 @@ export function BackupReminderCard(): ReactElement | null {
         icon="shield-half"
         title="Back up your data"
         subtitle={
-          lastExportAt ? `Last saved ${formatExportDate(lastExportAt)}` : "It's only on this phone"
+          lastExportAt
+            ? `Last saved ${formatTimestampDate(lastExportAt)}`
+            : "It's only on this phone"
         }
         onPress={runExport}
         trailing={

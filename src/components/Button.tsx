@@ -25,7 +25,6 @@ interface ButtonProps {
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   disabled?: boolean;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,7 +34,6 @@ export function Button({
   variant = 'primary',
   icon,
   disabled,
-  accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -44,7 +42,7 @@ export function Button({
   const labelColor = LABEL_COLORS[variant];
   return (
     <Pressable
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       aria-busy={isBusy}
       disabled={disabled}
       onPress={runAction}

@@ -1,20 +1,8 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { SPACING } from '../constants/tokens';
+import { TwoColumnRow } from './TwoColumnRow';
 
-/** Lays out two buttons side by side, or stacks them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <View style={styles.row}>
-      {Children.map(children, (button) =>
-        button ? <View style={styles.cell}>{button}</View> : null,
-      )}
-    </View>
-  );
+  return <TwoColumnRow gap={SPACING.sm}>{children}</TwoColumnRow>;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-});

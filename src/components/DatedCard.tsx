@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ForegroundColor, Tone } from '../constants/colors';
+import type { Tone } from '../constants/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/tokens';
 import { formatDate } from '../core/dates/formatDate';
 import type { IsoDate } from '../core/schema';
@@ -17,12 +17,10 @@ interface DatedCardProps {
   title: string;
   caption?: string;
   value?: string;
-  valueColor?: ForegroundColor;
   tone?: Tone;
   /** Applies to the top row only, so that screen readers can reach the controls in `children`. */
   onPress?: () => void;
   children?: ReactNode;
-  testID?: string;
 }
 
 export function DatedCard({
@@ -30,11 +28,9 @@ export function DatedCard({
   title,
   caption,
   value,
-  valueColor,
   tone = 'primary',
   onPress,
   children,
-  testID,
 }: DatedCardProps): ReactElement {
   const { colors } = useTheme();
   const accessibilityLabel = joinLabels([title, value, caption, formatDate(date)]);
@@ -53,11 +49,7 @@ export function DatedCard({
           <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          {value ? (
-            <Text variant="bodyStrong" color={valueColor}>
-              {value}
-            </Text>
-          ) : null}
+          {value ? <Text variant="bodyStrong">{value}</Text> : null}
         </View>
         {caption ? (
           <Text variant="caption" color="muted">
@@ -69,7 +61,7 @@ export function DatedCard({
   );
 
   return (
-    <Card testID={testID}>
+    <Card>
       {onPress ? (
         <Pressable
           accessibilityLabel={accessibilityLabel}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyAlpha, type Tone } from '../constants/colors';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../constants/tokens';
+import { BORDER_WIDTH, SPACING } from '../constants/tokens';
 import { useTheme } from '../hooks/useTheme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
     gap: 0,
     padding: 0,
     borderWidth: BORDER_WIDTH.thin,
-    borderRadius: RADIUS.card,
   },
   link: {
     flex: 1,

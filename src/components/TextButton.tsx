@@ -14,7 +14,6 @@ interface TextButtonProps {
   onPress: () => unknown;
   icon?: IconName;
   tone?: Tone;
-  disabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -24,7 +23,6 @@ export function TextButton({
   onPress,
   icon,
   tone = 'primary',
-  disabled,
   accessibilityLabel = label,
 }: TextButtonProps): ReactElement {
   const { isBusy, runAction } = useBusyAction(onPress);
@@ -32,7 +30,7 @@ export function TextButton({
     <Pressable
       accessibilityLabel={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      disabled={isBusy}
       onPress={runAction}
       style={styles.button}
     >

@@ -6,7 +6,7 @@ import type { MinorUnits } from '../core/schema';
 import { useSettings } from './useAppData';
 import { useServices } from './useRuntime';
 
-export interface AmountInput {
+interface AmountInput {
   amountTextSchema: AmountTextSchema;
   formatAmountText: (amount: MinorUnits) => string;
 }

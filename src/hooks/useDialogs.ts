@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 
-export interface DialogChoice<Value> {
+interface DialogChoice<Value> {
   value: Value;
   label: string;
   variant?: 'primary' | 'secondary' | 'destructive';
@@ -16,7 +16,7 @@ export interface ChoiceRequest<Value> extends DialogText {
   cancelLabel?: string;
 }
 
-interface ConfirmationRequest extends DialogText {
+export interface ConfirmationRequest extends DialogText {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;

@@ -5,7 +5,7 @@ import { describeError } from '../core/messages/describeError';
 import { showErrorToast } from '../state/toast';
 import { useRuntime } from './useRuntime';
 
-export interface ErrorMessages {
+interface ErrorMessages {
   getErrorMessage: (error: AppError) => string;
   showError: (error: AppError) => void;
 }

@@ -4,14 +4,16 @@ import type { Option } from '../components/option';
 import { groupHelpersByLocation } from '../core/helpers/helperLists';
 import type { Helper } from '../core/schema';
 
+export interface LocationChips {
+  options: Option<string | null>[];
+  value: string | null;
+  onChange: (locationKey: string | null) => void;
+}
+
 interface LocationFilter {
   filteredHelpers: readonly Helper[];
-  /** Props for `FilterChipRow`; null when all helpers share one location. */
-  locationChips: {
-    options: Option<string | null>[];
-    value: string | null;
-    onChange: (locationKey: string | null) => void;
-  } | null;
+  /** Null when all helpers share one location. */
+  locationChips: LocationChips | null;
 }
 
 /** `helpers` must be memoised. A selected location that no longer exists counts as no filter. */

@@ -24,7 +24,7 @@ export interface ReopenPromptRequest {
 }
 
 /** Resolves to true when `date` is open afterwards. It shows its own errors. */
-export type PromptReopen = (request: ReopenPromptRequest) => Promise<boolean>;
+type PromptReopen = (request: ReopenPromptRequest) => Promise<boolean>;
 
 export function useReopenPrompt(): PromptReopen {
   const runtime = useRuntime();

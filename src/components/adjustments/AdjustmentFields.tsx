@@ -11,11 +11,10 @@ import {
 } from '../../core/schema';
 import { useCurrentDate } from '../../hooks/useAppData';
 import { useHelperPeriods } from '../../hooks/useHelperPeriods';
-import { DateField } from '../fields/DateField';
-import { Field } from '../fields/Field';
 import { FormAmountField } from '../fields/FormAmountField';
-import { SegmentedControl } from '../fields/SegmentedControl';
-import { TextField } from '../fields/TextField';
+import { FormDateField } from '../fields/FormDateField';
+import { FormTextField } from '../fields/FormTextField';
+import { SegmentedField } from '../fields/SegmentedField';
 import {
   type AdjustmentFormOutput,
   type AdjustmentFormValues,
@@ -64,14 +63,13 @@ export function AdjustmentFields({ helper, control }: AdjustmentFieldsProps): Re
         control={control}
         name="kind"
         render={({ field }) => (
-          <Field label="Kind" hint={KIND_HINTS[kind]}>
-            <SegmentedControl
-              accessibilityLabel="Kind"
-              options={KIND_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
+          <SegmentedField
+            label="Kind"
+            hint={KIND_HINTS[kind]}
+            options={KIND_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <FormAmountField control={control} name="amount" label="Amount" />
@@ -80,14 +78,12 @@ export function AdjustmentFields({ helper, control }: AdjustmentFieldsProps): Re
           control={control}
           name="recovery"
           render={({ field }) => (
-            <Field label="Recover">
-              <SegmentedControl
-                accessibilityLabel="Recover"
-                options={RECOVERY_OPTIONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            </Field>
+            <SegmentedField
+              label="Recover"
+              options={RECOVERY_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
           )}
         />
       ) : null}
@@ -98,34 +94,20 @@ export function AdjustmentFields({ helper, control }: AdjustmentFieldsProps): Re
           label={`Instalment ${INSTALMENT_INTERVALS[helper.payType]}`}
         />
       ) : null}
-      <Controller
+      <FormDateField
         control={control}
         name="date"
-        render={({ field }) => (
-          <DateField
-            label="Date"
-            hint={dateHint}
-            value={field.value}
-            maxDate={currentDate}
-            onChange={field.onChange}
-          />
-        )}
+        label="Date"
+        hint={dateHint}
+        maxDate={currentDate}
       />
-      <Controller
+      <FormTextField
         control={control}
         name="reason"
-        render={({ field: { ref, value, onChange }, fieldState }) => (
-          <TextField
-            ref={ref}
-            label="Reason"
-            isOptional
-            hint="Shown on the payslip."
-            returnKeyType="done"
-            value={value}
-            onChangeText={onChange}
-            errorMessage={fieldState.error?.message}
-          />
-        )}
+        label="Reason"
+        isOptional
+        hint="Shown on the payslip."
+        returnKeyType="done"
       />
     </>
   );

@@ -4,11 +4,12 @@ import { useForm } from 'react-hook-form';
 
 import type { Helper } from '../../core/schema';
 import { useAmountInput } from '../../hooks/useAmountInput';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useConfirmedCommand } from '../../hooks/useConfirmedCommand';
+import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { useReopenPrompt } from '../../hooks/useReopenPrompt';
 import { useRuntime } from '../../hooks/useRuntime';
 import { deleteAdjustment, saveAdjustment } from '../../state/commands/adjustments';
-import { showErrorToast, showToast } from '../../state/toast';
+import { showToast } from '../../state/toast';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { BottomSheet } from '../overlays/BottomSheet';
@@ -33,7 +34,8 @@ export function AdjustmentFormSheet({
   onClose,
 }: AdjustmentFormSheetProps): ReactElement {
   const runtime = useRuntime();
-  const { requestConfirmation } = useDialogs();
+  const { showError } = useErrorMessages();
+  const runConfirmedCommand = useConfirmedCommand();
   const promptReopen = useReopenPrompt();
   const { amountTextSchema, formatAmountText } = useAmountInput();
   const [adjustmentId] = useState(() => draft.id ?? runtime.services.createId());
@@ -46,7 +48,7 @@ export function AdjustmentFormSheet({
 
   async function handleSave(fields: AdjustmentFormOutput): Promise<void> {
     const result = await saveAdjustment(runtime, { ...fields, id: adjustmentId, helperId });
-    if (!result.ok) return showErrorToast(runtime, result.error);
+    if (!result.ok) return showError(result.error);
     onClose();
     showToast(runtime, {
       message: `${KIND_PRESENTATIONS[fields.kind].label} saved.`,
@@ -60,18 +62,18 @@ export function AdjustmentFormSheet({
   }
 
   async function handleDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const request = {
       title: `Delete this ${draft.kind}?`,
       message: draft.allocations?.length
         ? 'Its repayments and write-offs are deleted with it.'
         : 'It will no longer change the pay.',
       confirmLabel: 'Delete',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const result = await deleteAdjustment(runtime, { helperId, adjustmentId });
-    if (result.ok) onClose();
-    else showErrorToast(runtime, result.error);
+    };
+    const isDeleted = await runConfirmedCommand(request, () =>
+      deleteAdjustment(runtime, { helperId, adjustmentId }),
+    );
+    if (isDeleted) onClose();
   }
 
   return (

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getMinDate } from '../../core/dates/ranges';
@@ -14,8 +14,8 @@ import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { useRuntime } from '../../hooks/useRuntime';
 import { recordRepayment } from '../../state/commands/adjustments';
 import { Button } from '../Button';
-import { DateField } from '../fields/DateField';
 import { FormAmountField } from '../fields/FormAmountField';
+import { FormDateField } from '../fields/FormDateField';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { Text } from '../Text';
 import { describeState, KIND_PRESENTATIONS } from './adjustmentPresentation';
@@ -72,18 +72,12 @@ export function RepaymentSheet({ adjustment, kind, onClose }: RepaymentSheetProp
         {SHEET_TEXTS[kind].explanation}
       </Text>
       <FormAmountField control={control} name="amount" label="Amount" selectTextOnFocus />
-      <Controller
+      <FormDateField
         control={control}
         name="date"
-        render={({ field }) => (
-          <DateField
-            label="Date"
-            value={field.value}
-            minDate={getMinDate(adjustment.date, currentDate)}
-            maxDate={currentDate}
-            onChange={field.onChange}
-          />
-        )}
+        label="Date"
+        minDate={getMinDate(adjustment.date, currentDate)}
+        maxDate={currentDate}
       />
     </BottomSheet>
   );

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { formatDate, formatDateRange } from '../../core/dates/formatDate';
 import type { StatementLine } from '../../core/ledger/statement';
 import type { Adjustment } from '../../core/schema';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useConfirmedCommand } from '../../hooks/useConfirmedCommand';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { useRuntime } from '../../hooks/useRuntime';
 import { deleteRepayment } from '../../state/commands/adjustments';
-import { showErrorToast } from '../../state/toast';
 import { LabelValueRow } from '../LabelValueRow';
 import { RemovableRow } from '../RemovableRow';
 
@@ -19,23 +18,23 @@ interface StatementRowProps {
 export function StatementRow({ adjustment, line }: StatementRowProps): ReactElement {
   const runtime = useRuntime();
   const formatMoney = useMoneyFormatter();
-  const { requestConfirmation } = useDialogs();
+  const runConfirmedCommand = useConfirmedCommand();
   const amountText = formatMoney(line.amount);
   const balanceText = `Balance ${formatMoney(line.balanceAfter)}`;
   const isWriteOff = line.kind === 'writeOff';
 
   async function handleRemove(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const request = {
       title: `Remove this ${isWriteOff ? 'write-off' : 'repayment'}?`,
       message: `${amountText} goes back onto the ${adjustment.kind}.`,
       confirmLabel: 'Remove',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    };
     const { id: adjustmentId, helperId } = adjustment;
     const { allocationIndex } = line;
-    const result = await deleteRepayment(runtime, { helperId, adjustmentId, allocationIndex });
-    if (!result.ok) showErrorToast(runtime, result.error);
+    await runConfirmedCommand(request, () =>
+      deleteRepayment(runtime, { helperId, adjustmentId, allocationIndex }),
+    );
   }
 
   if (line.period) {

@@ -9,6 +9,7 @@ import { isDateClosed } from '../../core/periods/closedRanges';
 import type { Helper } from '../../core/schema';
 import { useAppData } from '../../hooks/useAppData';
 import { ColorDot } from '../ColorDot';
+import { HelperTitle } from '../HelperTitle';
 import { Icon, type IconName } from '../Icon';
 import { joinLabels } from '../joinLabels';
 import { Pressable } from '../Pressable';
@@ -31,7 +32,6 @@ export function AttendanceRow({ helper, calendarDay, editor }: AttendanceRowProp
   const note = useAppData((data) => getDayNote(data.attendanceDays.get(date), helper.id));
   const isClosed = useAppData((data) => isDateClosed(data.closedRanges, helper.id, date));
   const helperDay = { helperId: helper.id, date };
-  const caption = joinLabels([helper.category, helper.location], ' · ');
 
   return (
     <View testID={`attendance-row-${helper.id}`} style={styles.row}>
@@ -49,14 +49,7 @@ export function AttendanceRow({ helper, calendarDay, editor }: AttendanceRowProp
       >
         <ColorDot color={helper.color} />
         <View style={styles.labels}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {helper.name}
-          </Text>
-          {caption ? (
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {caption}
-            </Text>
-          ) : null}
+          <HelperTitle helper={helper} />
           {note ? <DetailLine icon="chatbox-outline" text={note} /> : null}
           {isClosed ? <DetailLine icon="lock-closed-outline" text="Pay closed" /> : null}
         </View>

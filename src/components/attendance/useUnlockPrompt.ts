@@ -2,11 +2,11 @@ import type { HelperDay } from '../../core/attendance/attendanceEdits';
 import { formatDate, formatDateRange } from '../../core/dates/formatDate';
 import type { AppError } from '../../core/errors';
 import type { DateRange, IsoDate } from '../../core/schema';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useConfirmedCommand } from '../../hooks/useConfirmedCommand';
+import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { useReopenPrompt } from '../../hooks/useReopenPrompt';
 import { useRuntime } from '../../hooks/useRuntime';
 import { moveReturnDate, moveStartDate } from '../../state/commands/helpers';
-import { showErrorToast } from '../../state/toast';
 
 /**
  * Returns a function that explains why an attendance edit was refused and, where possible, offers
@@ -14,38 +14,34 @@ import { showErrorToast } from '../../state/toast';
  */
 export function useUnlockPrompt(): (error: AppError) => Promise<boolean> {
   const runtime = useRuntime();
-  const { requestConfirmation } = useDialogs();
+  const { showError } = useErrorMessages();
+  const runConfirmedCommand = useConfirmedCommand();
   const promptReopen = useReopenPrompt();
 
-  async function promptStartDateMove({
+  function promptStartDateMove({
     helperId,
     date,
     startDate,
   }: HelperDay & { startDate: IsoDate }): Promise<boolean> {
-    const isConfirmed = await requestConfirmation({
+    const request = {
       title: 'Move the start date back?',
       message: `This helper's start date is ${formatDate(startDate)}. Move it to ${formatDate(date)} to mark that day. Pay is then counted from the new date.`,
       confirmLabel: 'Move start date',
-    });
-    if (!isConfirmed) return false;
-    const result = await moveStartDate(runtime, { helperId, startDate: date });
-    if (!result.ok) showErrorToast(runtime, result.error);
-    return result.ok;
+    };
+    return runConfirmedCommand(request, () =>
+      moveStartDate(runtime, { helperId, startDate: date }),
+    );
   }
 
-  async function promptReturnDateMove(
-    { helperId, date }: HelperDay,
-    gap: DateRange,
-  ): Promise<boolean> {
-    const isConfirmed = await requestConfirmation({
+  function promptReturnDateMove({ helperId, date }: HelperDay, gap: DateRange): Promise<boolean> {
+    const request = {
       title: 'Move the return date back?',
       message: `${formatDateRange(gap)} is a break without pay. If this helper was back on ${formatDate(date)}, pay is counted from that day.`,
       confirmLabel: 'Move return date',
-    });
-    if (!isConfirmed) return false;
-    const result = await moveReturnDate(runtime, { helperId, returnDate: date });
-    if (!result.ok) showErrorToast(runtime, result.error);
-    return result.ok;
+    };
+    return runConfirmedCommand(request, () =>
+      moveReturnDate(runtime, { helperId, returnDate: date }),
+    );
   }
 
   return async function promptUnlock(error) {
@@ -60,7 +56,7 @@ export function useUnlockPrompt(): (error: AppError) => Promise<boolean> {
     if (error.code === 'outsideEmployment' && error.gap) {
       return promptReturnDateMove(error, error.gap);
     }
-    showErrorToast(runtime, error);
+    showError(error);
     return false;
   };
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { countRecords } from '../../core/backup/countRecords';
+import { formatTimestampDate } from '../../core/dates/formatDate';
 import type { ImportPreview } from '../../state/commands/importBackup';
 import { Button } from '../Button';
 import { Dialog } from '../overlays/Dialog';
 import { ExportFirstButton } from './ExportFirstButton';
-import { formatExportDate } from './formatExportDate';
 import { RecordCountTable } from './RecordCountTable';
 
 interface ImportDialogProps extends ImportPreview {
@@ -24,7 +24,9 @@ export function ImportDialog({
   return (
     <Dialog
       title={
-        backup.exportedAt ? `Backup from ${formatExportDate(backup.exportedAt)}` : 'Undated backup'
+        backup.exportedAt
+          ? `Backup from ${formatTimestampDate(backup.exportedAt)}`
+          : 'Undated backup'
       }
       message={
         replacesData

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import { FIXED_BOX_MAX_FONT_SCALE } from '../../constants/typography';
 import type { RecordCounts } from '../../core/backup/countRecords';
-import { createStyleHook } from '../../hooks/createStyleHook';
 import { joinLabels } from '../joinLabels';
+import { SummaryPanel } from '../SummaryPanel';
 import { Text, type TextProps } from '../Text';
 
 interface CountColumn {
@@ -22,9 +22,8 @@ const ROWS: { key: keyof RecordCounts; label: string }[] = [
 ];
 
 export function RecordCountTable({ columns }: { columns: CountColumn[] }): ReactElement {
-  const styles = useStyles();
   return (
-    <View style={styles.table}>
+    <SummaryPanel gap={SPACING.xs}>
       <View aria-hidden>
         <Cells values={columns.map(({ title }) => title)} variant="footnoteStrong" color="muted" />
       </View>
@@ -44,7 +43,7 @@ export function RecordCountTable({ columns }: { columns: CountColumn[] }): React
           </View>
         );
       })}
-    </View>
+    </SummaryPanel>
   );
 }
 
@@ -52,7 +51,6 @@ function Cells({
   values,
   ...textProps
 }: TextProps & { values: (string | number)[] }): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.cells}>
       {values.map((value, index) => (
@@ -70,14 +68,8 @@ function Cells({
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  table: {
-    gap: SPACING.xs,
-    padding: SPACING.md,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.background,
-  },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   cells: { flexDirection: 'row', flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
   cell: { minWidth: 52, fontVariant: ['tabular-nums'] },
-}));
+});

@@ -1,5 +1,5 @@
 import { getMaxDate, getMinDate } from '../../core/dates/ranges';
-import type { IsoDate } from '../../core/schema';
+import { type IsoDate, MAX_DATE, MIN_DATE } from '../../core/schema';
 
 /** Both limits are inclusive. */
 export interface DateLimits {
@@ -7,17 +7,13 @@ export interface DateLimits {
   maxDate?: IsoDate;
 }
 
-// The range that `dateSchema` accepts.
-const DEFAULT_MIN_DATE = '1900-01-01';
-const DEFAULT_MAX_DATE = '2199-12-31';
-
 /** `period` is `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. Returns true if any of its days is allowed. */
 export function isWithinLimits(period: string, limits: DateLimits): boolean {
-  const { minDate = DEFAULT_MIN_DATE, maxDate = DEFAULT_MAX_DATE } = limits;
+  const { minDate = MIN_DATE, maxDate = MAX_DATE } = limits;
   return minDate.slice(0, period.length) <= period && period <= maxDate.slice(0, period.length);
 }
 
 export function clampDate(date: IsoDate, limits: DateLimits): IsoDate {
-  const { minDate = DEFAULT_MIN_DATE, maxDate = DEFAULT_MAX_DATE } = limits;
+  const { minDate = MIN_DATE, maxDate = MAX_DATE } = limits;
   return getMinDate(getMaxDate(date, minDate), maxDate);
 }

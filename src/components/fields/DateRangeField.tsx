@@ -5,9 +5,9 @@ import { SPACING } from '../../constants/tokens';
 import { getMaxDate, getMinDate } from '../../core/dates/ranges';
 import type { DateRange } from '../../core/schema';
 import type { DateLimits } from '../calendar/dateLimits';
+import { TwoColumnRow } from '../TwoColumnRow';
 import { DateField } from './DateField';
 import { FieldMessage, type FieldMessageProps } from './Field';
-import { FieldRow } from './FieldRow';
 
 interface DateRangeFieldProps extends FieldMessageProps, DateLimits {
   value: DateRange;
@@ -24,7 +24,7 @@ export function DateRangeField({
 }: DateRangeFieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <FieldRow>
+      <TwoColumnRow gap={SPACING.md}>
         <DateField
           label="From"
           value={value.startDate}
@@ -41,7 +41,7 @@ export function DateRangeField({
           }
           {...limits}
         />
-      </FieldRow>
+      </TwoColumnRow>
       <FieldMessage hint={hint} errorMessage={errorMessage} />
     </View>
   );

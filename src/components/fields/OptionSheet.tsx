@@ -1,16 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/tokens';
 import { getSearchKey } from '../../core/text';
-import { EmptyState } from '../EmptyState';
 import { joinLabels } from '../joinLabels';
 import type { Option, OptionValue } from '../option';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { MAX_SHORT_LIST_LENGTH } from '../overlays/ListSheet';
+import { SearchSheet } from '../overlays/SearchSheet';
 import { OptionRow } from './OptionRow';
-import { SearchField } from './SearchField';
 
 export interface SelectOption<Value extends OptionValue> extends Option<Value> {
   caption?: string;
@@ -33,7 +31,12 @@ export function OptionSheet<Value extends OptionValue>({
   onChange,
   onClose,
 }: OptionSheetProps<Value>): ReactElement {
-  const [query, setQuery] = useState('');
+  function findOptions(query: string): SelectOption<Value>[] {
+    const searchKey = getSearchKey(query);
+    return options.filter(({ label, caption }) =>
+      getSearchKey(joinLabels([label, caption], ' ')).includes(searchKey),
+    );
+  }
 
   function selectOption(option: SelectOption<Value>): void {
     onClose();
@@ -62,34 +65,19 @@ export function OptionSheet<Value extends OptionValue>({
     );
   }
 
-  const searchKey = getSearchKey(query);
-  const matchingOptions = options.filter(({ label, caption }) =>
-    getSearchKey(joinLabels([label, caption], ' ')).includes(searchKey),
-  );
   return (
-    <BottomSheet title={title} onClose={onClose} layout="list">
-      <View style={styles.search}>
-        <SearchField label="Search" value={query} onChangeText={setQuery} />
-      </View>
-      <FlashList
-        data={matchingOptions}
-        keyExtractor={(option) => JSON.stringify(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="No matches"
-            message="Check the spelling or try fewer letters."
-          />
-        }
-      />
-    </BottomSheet>
+    <SearchSheet
+      title={title}
+      searchLabel="Search"
+      noMatchesMessage="Check the spelling or try fewer letters."
+      findItems={findOptions}
+      getItemKey={(option) => JSON.stringify(option.value)}
+      renderItem={renderOption}
+      onClose={onClose}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   shortList: { marginHorizontal: -SPACING.xl },
-  search: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
 });

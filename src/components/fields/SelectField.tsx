@@ -1,17 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../constants/tokens';
-import { createStyleHook } from '../../hooks/createStyleHook';
-import { ColorDot } from '../ColorDot';
 import { Icon } from '../Icon';
-import type { OptionValue } from '../option';
-import { Pressable } from '../Pressable';
+import type { Option, OptionValue } from '../option';
 import { Text } from '../Text';
-import { Field, type FieldProps } from './Field';
-import { OptionSheet, type SelectOption } from './OptionSheet';
+import type { FieldProps } from './Field';
+import { OptionSheet } from './OptionSheet';
+import { PickerField } from './PickerField';
 
 interface SelectFieldProps<Value extends OptionValue> extends FieldProps {
-  options: readonly SelectOption<Value>[];
+  options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -22,47 +20,29 @@ export function SelectField<Value extends OptionValue>({
   onChange,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
-  const styles = useStyles();
-  const [isListOpen, setIsListOpen] = useState(false);
-  const selectedOption = options.find((option) => option.value === value);
-  const selectedLabel = selectedOption?.label ?? 'Choose';
+  const selectedLabel = options.find((option) => option.value === value)?.label ?? 'Choose';
   return (
-    <Field {...fieldProps}>
-      <Pressable
-        accessibilityLabel={`${fieldProps.label}: ${selectedLabel}`}
-        onPress={() => setIsListOpen(true)}
-        style={[styles.trigger, Boolean(fieldProps.errorMessage) && styles.invalidTrigger]}
-      >
-        {selectedOption?.dotColor ? <ColorDot color={selectedOption.dotColor} /> : null}
-        <Text color={selectedOption ? 'text' : 'muted'} numberOfLines={1} style={styles.value}>
-          {selectedLabel}
-        </Text>
-        <Icon name="chevron-down" color="muted" />
-      </Pressable>
-      {isListOpen ? (
+    <PickerField
+      {...fieldProps}
+      valueText={selectedLabel}
+      renderPicker={(closePicker) => (
         <OptionSheet
           title={fieldProps.label}
           options={options}
           value={value}
           onChange={onChange}
-          onClose={() => setIsListOpen(false)}
+          onClose={closePicker}
         />
-      ) : null}
-    </Field>
+      )}
+    >
+      <Text numberOfLines={1} style={styles.value}>
+        {selectedLabel}
+      </Text>
+      <Icon name="chevron-down" color="muted" />
+    </PickerField>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  trigger: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderWidth: BORDER_WIDTH.thin,
-    borderColor: colors.outline,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.surface,
-  },
-  invalidTrigger: { borderColor: colors.danger },
+const styles = StyleSheet.create({
   value: { flex: 1 },
-}));
+});

@@ -12,20 +12,13 @@ interface SwitchRowProps {
   caption?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 const THUMB_SIZE = 20;
 const THUMB_INSET = 5;
 const THUMB_TRAVEL = 22;
 
-export function SwitchRow({
-  label,
-  caption,
-  value,
-  onChange,
-  disabled,
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -38,7 +31,6 @@ export function SwitchRow({
       accessibilityLabel={label}
       accessibilityHint={caption}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

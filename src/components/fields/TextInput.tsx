@@ -26,9 +26,7 @@ type ForwardedProps = Pick<
   | 'autoComplete'
   | 'autoCorrect'
   | 'autoFocus'
-  | 'editable'
   | 'keyboardType'
-  | 'maxLength'
   | 'multiline'
   | 'onSubmitEditing'
   | 'placeholder'
@@ -37,7 +35,7 @@ type ForwardedProps = Pick<
   | 'submitBehavior'
 >;
 
-export interface TextInputHandle {
+interface TextInputHandle {
   focus: () => void;
 }
 

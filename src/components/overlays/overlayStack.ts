@@ -8,7 +8,7 @@ export interface OverlayEntry {
 }
 
 /** The open sheets and dialogs, bottom first. */
-export type OverlayStack = StoreApi<{ overlays: OverlayEntry[] }>;
+type OverlayStack = StoreApi<{ overlays: OverlayEntry[] }>;
 
 export const OverlayStackContext = createContext<OverlayStack | null>(null);
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { SPACING } from '../../constants/tokens';
 import { useCurrentDate } from '../../hooks/useAppData';
 import type { BatchPayment } from '../../state/commands/batchPayment';
 import { DateField } from '../fields/DateField';
-import { FieldRow } from '../fields/FieldRow';
+import { TwoColumnRow } from '../TwoColumnRow';
 import { PaymentMethodField } from './PaymentMethodField';
 
 interface BatchPaymentFieldsProps {
@@ -15,7 +16,7 @@ interface BatchPaymentFieldsProps {
 export function BatchPaymentFields({ value, onChange }: BatchPaymentFieldsProps): ReactElement {
   const currentDate = useCurrentDate();
   return (
-    <FieldRow>
+    <TwoColumnRow gap={SPACING.md}>
       <PaymentMethodField
         value={value.paymentMethod}
         onChange={(paymentMethod) => onChange({ ...value, paymentMethod })}
@@ -26,6 +27,6 @@ export function BatchPaymentFields({ value, onChange }: BatchPaymentFieldsProps)
         maxDate={currentDate}
         onChange={(date) => onChange({ ...value, date })}
       />
-    </FieldRow>
+    </TwoColumnRow>
   );
 }

@@ -3,30 +3,27 @@ import type { ReactElement } from 'react';
 import { formatDate } from '../../core/dates/formatDate';
 import { ENGLISH_STRINGS } from '../../core/payslip/languages/english';
 import type { Payment } from '../../core/schema';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useConfirmedCommand } from '../../hooks/useConfirmedCommand';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { useRuntime } from '../../hooks/useRuntime';
 import { deletePayment } from '../../state/commands/payments';
-import { showErrorToast } from '../../state/toast';
 import { RemovableRow } from '../RemovableRow';
 
 export function PaymentRow({ label, payment }: { label: string; payment: Payment }): ReactElement {
   const runtime = useRuntime();
   const formatMoney = useMoneyFormatter();
-  const { requestConfirmation } = useDialogs();
+  const runConfirmedCommand = useConfirmedCommand();
   const { id: paymentId, helperId, amount, currency, date, paymentMethod } = payment;
   const amountText = formatMoney(amount, currency);
 
   async function handleRemove(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const request = {
       title: 'Remove this payment?',
       message: `${amountText} will no longer count as paid.`,
       confirmLabel: 'Remove',
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const result = await deletePayment(runtime, { helperId, paymentId });
-    if (!result.ok) showErrorToast(runtime, result.error);
+    };
+    await runConfirmedCommand(request, () => deletePayment(runtime, { helperId, paymentId }));
   }
 
   return (

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import type { PayslipRow } from '../../core/payslip/payslip';
-import { createStyleHook } from '../../hooks/createStyleHook';
 import { joinLabels } from '../joinLabels';
+import { SummaryPanel } from '../SummaryPanel';
 import { Text } from '../Text';
 
 /** The payable and unpaid days of a payslip, each total above its kinds of day. */
 export function SalaryDayCounts({ rows }: { rows: readonly PayslipRow[] }): ReactElement {
-  const styles = useStyles();
   return (
-    <View style={styles.container}>
+    <SummaryPanel gap={SPACING.xxs}>
       {rows.map(({ label, value, detail, isTotal }, index) => {
         const variant = isTotal ? 'label' : 'caption';
         const color = isTotal ? 'text' : 'muted';
@@ -31,18 +30,12 @@ export function SalaryDayCounts({ rows }: { rows: readonly PayslipRow[] }): Reac
           </View>
         );
       })}
-    </View>
+    </SummaryPanel>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  container: {
-    gap: SPACING.xxs,
-    padding: SPACING.md,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.background,
-  },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   laterTotalRow: { marginTop: SPACING.sm },
   label: { flex: 1 },
-}));
+});

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { formatDateRange } from '../../core/dates/formatDate';
 import { getPeriodRange } from '../../core/dates/ranges';
 import type { PaymentStatus } from '../../core/ledger/payments';
-import { formatMoney } from '../../core/money/formatMoney';
 import type { SalaryRecordSummary } from '../../core/schema';
-import { useServices } from '../../hooks/useRuntime';
+import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { DatedCard } from '../DatedCard';
 import { getPaymentPresentation } from './paymentPresentation';
 
@@ -23,16 +22,16 @@ export function SavedRecordCard({
   paymentStatus,
 }: SavedRecordCardProps): ReactElement {
   const navigation = useNavigation();
-  const { locale } = useServices();
+  const formatMoney = useMoneyFormatter();
   const { id: salaryRecordId, helperId, currency } = record;
-  const period = formatDateRange(getPeriodRange(record));
-  const { label, tone } = getPaymentPresentation(paymentStatus, currency, locale);
+  const periodText = formatDateRange(getPeriodRange(record));
+  const { label, tone } = getPaymentPresentation(paymentStatus, currency, formatMoney);
   return (
     <DatedCard
       date={record.periodEnd}
-      title={title ?? period}
-      caption={title ? `${period} · ${label}` : label}
-      value={formatMoney(record.net, currency, locale)}
+      title={title ?? periodText}
+      caption={title ? `${periodText} · ${label}` : label}
+      value={formatMoney(record.net, currency)}
       tone={tone}
       onPress={() => navigation.navigate('SalaryRecord', { helperId, salaryRecordId })}
     />

@@ -7,8 +7,7 @@ import type { Helper } from '../../core/schema';
 import { useRuntime } from '../../hooks/useRuntime';
 import { sharePayslipsPdf, sharePayslipsText } from '../../state/commands/sharing';
 import { Banner } from '../Banner';
-import { Field } from '../fields/Field';
-import { SegmentedControl } from '../fields/SegmentedControl';
+import { SegmentedField } from '../fields/SegmentedField';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { ShareOption } from './ShareOption';
 
@@ -20,7 +19,7 @@ interface ShareSheetProps {
   children?: ReactNode;
 }
 
-function getOwnLanguageLabel([helper, ...otherHelpers]: readonly Helper[]): string {
+function getHelperLanguageLabel([helper, ...otherHelpers]: readonly Helper[]): string {
   return helper && otherHelpers.length === 0
     ? getPayslipLanguageName(helper.payslipLanguage)
     : "Each helper's own";
@@ -29,8 +28,9 @@ function getOwnLanguageLabel([helper, ...otherHelpers]: readonly Helper[]): stri
 /** Offers the payslips of `sources` as a chat message or a PDF. Open while it is mounted. */
 export function ShareSheet({ sources, onClose, children }: ShareSheetProps): ReactElement {
   const runtime = useRuntime();
-  const [languageChoice, setLanguageChoice] = useState<'own' | 'en'>('own');
-  const request = { sources, language: languageChoice === 'en' ? languageChoice : undefined };
+  // Null selects each helper's `payslipLanguage`.
+  const [languageOverride, setLanguageOverride] = useState<'en' | null>(null);
+  const request = { sources, language: languageOverride ?? undefined };
   const helpers = listHelpers(sources);
 
   return (
@@ -39,17 +39,15 @@ export function ShareSheet({ sources, onClose, children }: ShareSheetProps): Rea
         <Banner message="Pay that isn't closed yet is marked as provisional." />
       ) : null}
       {helpers.some((helper) => helper.payslipLanguage !== 'en') ? (
-        <Field label="Payslip language">
-          <SegmentedControl
-            accessibilityLabel="Payslip language"
-            options={[
-              { value: 'own', label: getOwnLanguageLabel(helpers) },
-              { value: 'en', label: 'English' },
-            ]}
-            value={languageChoice}
-            onChange={setLanguageChoice}
-          />
-        </Field>
+        <SegmentedField
+          label="Payslip language"
+          options={[
+            { value: null, label: getHelperLanguageLabel(helpers) },
+            { value: 'en', label: 'English' },
+          ]}
+          value={languageOverride}
+          onChange={setLanguageOverride}
+        />
       ) : null}
       <ShareOption
         icon="chatbubble-ellipses-outline"

@@ -2,7 +2,7 @@ import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
 
 import type { DateRange, IsoDate, IsoMonth } from '../schema';
-import { convertToDate, getMonth, getMonthRange } from './calendar';
+import { convertToDate, getLocalDate, getMonth, getMonthRange } from './calendar';
 import { containsRange } from './ranges';
 
 const DATE_PATTERNS = {
@@ -35,6 +35,11 @@ export function formatDate(
   locale?: Locale,
 ): string {
   return format(convertToDate(date), DATE_PATTERNS[style], { locale });
+}
+
+/** Returns the local date of `timestamp`, as "30 Jun 2026". */
+export function formatTimestampDate(timestamp: string): string {
+  return formatDate(getLocalDate(new Date(timestamp)));
 }
 
 export function formatMonth(month: IsoMonth, locale?: Locale): string {

@@ -1,4 +1,5 @@
 import { type ClosedRanges, getLastClosedDate, listClosedRanges } from '../periods/closedRanges';
+import type { PeriodContext } from '../periods/payPeriods';
 import { createFailure, createSuccess, type Result, SUCCESS } from '../result';
 import type { Helper, HelperInput, IsoDate } from '../schema';
 import { indexColorOwners, isPaletteFull } from './helperColors';
@@ -24,6 +25,20 @@ export function buildNewHelper(input: HelperInput, createdAt: string): Helper {
     createdAt,
     updatedAt: createdAt,
   };
+}
+
+/** True when `input` changes the pay terms and there is earlier pay that it could reprice. */
+export function needsEffectiveDate(
+  helper: Helper,
+  input: HelperInput,
+  { closedRanges, currentDate }: PeriodContext,
+): boolean {
+  if (arePayTermsEqual(helper, input)) return false;
+  return (
+    input.startDate < currentDate ||
+    helper.previousPayTerms.length > 0 ||
+    getLastClosedDate(closedRanges, helper.id) !== null
+  );
 }
 
 /** Applies `input` to `helper`. Changed pay terms apply from `effectiveDate` on. */

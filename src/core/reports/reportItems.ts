@@ -1,4 +1,5 @@
 import { getPeriodRange } from '../dates/ranges';
+import type { CurrencyAmount } from '../ledger/balances';
 import { getPayPeriod, isDailyPeriod } from '../periods/payPeriods';
 import type { Helper, IsoDate, WeekStart } from '../schema';
 import type { OpenReportItem, ReportItem } from './calculateReport';
@@ -24,6 +25,16 @@ export function listUnmarkedDays(items: readonly OpenReportItem[]): UnmarkedDay[
       .filter((day) => day.reason === 'unmarked')
       .map(({ date }) => ({ helper, date })),
   );
+}
+
+/** Lists the positive part of each item's net pay that payments and credit already cover. */
+export function listPaidAmounts(items: readonly ReportItem[]): CurrencyAmount[] {
+  return items
+    .map(({ currency, breakdown, paymentStatus }) => ({
+      currency,
+      amount: breakdown.net - paymentStatus.dueAmount,
+    }))
+    .filter(({ amount }) => amount > 0);
 }
 
 /** True when the item's week or month has days left after `currentDate`. */

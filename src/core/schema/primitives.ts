@@ -11,6 +11,7 @@ export type MinorUnits = number;
 
 export const SCHEMA_VERSION = 1;
 export const MAX_AMOUNT: MinorUnits = 10_000_000_000;
+export const MIN_DATE: IsoDate = '1900-01-01';
 export const MAX_DATE: IsoDate = '2199-12-31';
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 1000;

@@ -2,12 +2,10 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../components/fields/SegmentedControl';
-import { FilterChipRow } from '../../components/FilterChipRow';
-import { NoHelpersState } from '../../components/NoHelpersState';
+import { LocationFilterBar } from '../../components/LocationFilterBar';
+import { NoHelpersScreen } from '../../components/NoHelpersScreen';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TabHeader } from '../../components/TabHeader';
-import { SPACING } from '../../constants/tokens';
 import { listHelpersInRange } from '../../core/attendance/roster';
 import { getMonthRange } from '../../core/dates/calendar';
 import { useHelpers } from '../../hooks/useAppData';
@@ -33,12 +31,10 @@ export function CalendarScreen(): ReactElement {
 
   if (helpers.length === 0) {
     return (
-      <Screen>
-        <TabHeader title="Calendar" />
-        <ScreenScrollView>
-          <NoHelpersState message="Add a helper and mark a few days. The calendar then shows who came on each day." />
-        </ScreenScrollView>
-      </Screen>
+      <NoHelpersScreen
+        title="Calendar"
+        message="Add a helper and mark a few days. The calendar then shows who came on each day."
+      />
     );
   }
 
@@ -58,11 +54,7 @@ export function CalendarScreen(): ReactElement {
           </View>
         }
       />
-      {locationChips ? (
-        <View style={styles.filter}>
-          <FilterChipRow {...locationChips} />
-        </View>
-      ) : null}
+      {locationChips ? <LocationFilterBar {...locationChips} /> : null}
       {/* A new location resets the view's scroll offset and helper selection. */}
       <SelectedView
         key={locationChips?.value}
@@ -76,5 +68,4 @@ export function CalendarScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   viewControl: { width: 140 },
-  filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

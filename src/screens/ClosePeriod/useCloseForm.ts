@@ -33,7 +33,7 @@ export interface CloseFormOptions extends HelperLedger {
   params: RootStackParamList['ClosePeriod'];
 }
 
-export interface CloseForm {
+interface CloseForm {
   period: DateRange;
   setPeriod: (period: DateRange) => void;
   periodError: ClosingError | null;

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AddButton } from '../../components/AddButton';
 import { joinLabels } from '../../components/joinLabels';
-import { NoHelpersState } from '../../components/NoHelpersState';
+import { NoHelpersScreen } from '../../components/NoHelpersScreen';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TabHeader } from '../../components/TabHeader';
 import { listActiveHelpers } from '../../core/helpers/helperLists';
 import type { Helper } from '../../core/schema';
@@ -26,12 +25,10 @@ export function HelpersScreen({ navigation }: TabScreenProps<'Helpers'>): ReactE
 
   if (helpers.length === 0) {
     return (
-      <Screen>
-        <TabHeader title="Helpers" />
-        <ScreenScrollView>
-          <NoHelpersState message="Add the people who work for you. A name and a rate are enough." />
-        </ScreenScrollView>
-      </Screen>
+      <NoHelpersScreen
+        title="Helpers"
+        message="Add the people who work for you. A name and a rate are enough."
+      />
     );
   }
   return (

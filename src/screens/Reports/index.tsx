@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { NoHelpersState } from '../../components/NoHelpersState';
+import { NoHelpersScreen } from '../../components/NoHelpersScreen';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TabHeader } from '../../components/TabHeader';
 import { useAppData } from '../../hooks/useAppData';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -16,12 +15,10 @@ export function ReportsScreen({ route }: TabScreenProps<'Reports'>): ReactElemen
 
   if (!hasHelpers) {
     return (
-      <Screen>
-        <TabHeader title="Reports" />
-        <ScreenScrollView>
-          <NoHelpersState message="Add a helper and mark their days. Their pay is worked out here." />
-        </ScreenScrollView>
-      </Screen>
+      <NoHelpersScreen
+        title="Reports"
+        message="Add a helper and mark their days. Their pay is worked out here."
+      />
     );
   }
 

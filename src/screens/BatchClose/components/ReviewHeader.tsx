@@ -13,7 +13,7 @@ import { SPACING } from '../../../constants/tokens';
 import { sumBy } from '../../../core/collections';
 import { describeHelpers, listHelpers } from '../../../core/payslip/coverage';
 import type { OpenReportItem } from '../../../core/reports/calculateReport';
-import { isRunningItem } from '../../../core/reports/reportItems';
+import { isRunningItem, listPaidAmounts } from '../../../core/reports/reportItems';
 import { formatCount } from '../../../core/text';
 import { usePeriodContext } from '../../../hooks/useAppData';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
@@ -41,6 +41,7 @@ export function ReviewHeader({
   // Open periods are all in the currency of the settings.
   const netTotal = sumBy(selectedItems, (item) => item.breakdown.net);
   const dueTotal = sumBy(selectedItems, (item) => item.paymentStatus.dueAmount);
+  const paidTotal = sumBy(listPaidAmounts(selectedItems), ({ amount }) => amount);
   const runningCount = selectedItems.filter((item) => isRunningItem(item, periodContext)).length;
   return (
     <View style={styles.header}>
@@ -51,10 +52,10 @@ export function ReviewHeader({
         figure={formatMoney(dueTotal)}
         caption={describeHelpers(listHelpers(selectedItems))}
       >
-        {dueTotal < netTotal ? (
+        {paidTotal > 0 ? (
           <>
             <LabelValueRow label="Net pay" value={formatMoney(netTotal)} />
-            <LabelValueRow label="Already paid" value={formatMoney(netTotal - dueTotal)} />
+            <LabelValueRow label="Already paid" value={formatMoney(paidTotal)} />
           </>
         ) : null}
         <SegmentedControl

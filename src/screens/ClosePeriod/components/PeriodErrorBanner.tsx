@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { TextButton } from '../../../components/TextButton';
-import { formatDateRange } from '../../../core/dates/formatDate';
+import { OpenPartsBanner } from '../../../components/salary/OpenPartsBanner';
 import { intersectRanges } from '../../../core/dates/ranges';
 import type { ClosingError } from '../../../core/errors';
 import { listOpenParts } from '../../../core/periods/payPeriods';
@@ -30,16 +28,12 @@ export function PeriodErrorBanner({
     error.code === 'periodSpansPayPeriods' ? intersectRanges(period, error.payPeriod) : period;
   const openParts = range ? listOpenParts(helper, range, periodContext) : [];
   return (
-    <Banner tone="danger" title="Choose other dates" message={getErrorMessage(error)}>
-      {openParts.length > 0
-        ? openParts.map((part) => (
-            <TextButton
-              key={part.startDate}
-              label={`Use ${formatDateRange(part)}`}
-              onPress={() => onChange(part)}
-            />
-          ))
-        : null}
-    </Banner>
+    <OpenPartsBanner
+      tone="danger"
+      title="Choose other dates"
+      message={getErrorMessage(error)}
+      openParts={openParts}
+      onSelect={onChange}
+    />
   );
 }

@@ -10,10 +10,10 @@ import { listRecordsSince } from '../../../core/ledger/trimLedger';
 import type { IsoDate, PayTerms } from '../../../core/schema';
 import { useSettings } from '../../../hooks/useAppData';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useReopenPeriodsPrompt } from '../../../hooks/useReopenPeriodsPrompt';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { saveHelper } from '../../../state/commands/helpers';
-import { showErrorToast } from '../../../state/toast';
 
 interface UndoPayTermsButtonProps extends HelperLedger {
   previousTerms: PayTerms;
@@ -28,6 +28,7 @@ export function UndoPayTermsButton({
   effectiveDate,
 }: UndoPayTermsButtonProps): ReactElement {
   const runtime = useRuntime();
+  const { showError } = useErrorMessages();
   const { currency } = useSettings();
   const { requestConfirmation } = useDialogs();
   const promptReopenPeriods = useReopenPeriodsPrompt();
@@ -52,7 +53,7 @@ export function UndoPayTermsButton({
 
     const input = { ...helper, ...extractPayTerms(previousTerms) };
     const result = await saveHelper(runtime, { input, effectiveDate });
-    if (!result.ok) showErrorToast(runtime, result.error);
+    if (!result.ok) showError(result.error);
   }
 
   return <TextButton label="Undo this change" icon="arrow-undo-outline" onPress={handleUndo} />;

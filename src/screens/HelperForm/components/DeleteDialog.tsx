@@ -5,10 +5,10 @@ import { joinLabels } from '../../../components/joinLabels';
 import { Dialog } from '../../../components/overlays/Dialog';
 import type { Helper } from '../../../core/schema';
 import { formatCount } from '../../../core/text';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { deleteHelper } from '../../../state/commands/helpers';
 import type { HelperRecordCounts } from '../../../state/countHelperRecords';
-import { showErrorToast } from '../../../state/toast';
 import { SettlementSummary } from './SettlementSummary';
 
 interface DeleteDialogProps {
@@ -38,11 +38,12 @@ export function DeleteDialog({
   onClose,
 }: DeleteDialogProps): ReactElement {
   const runtime = useRuntime();
+  const { showError } = useErrorMessages();
 
   async function handleDelete(): Promise<void> {
     const result = await deleteHelper(runtime, helper.id);
     if (result.ok) onDeleted();
-    else showErrorToast(runtime, result.error);
+    else showError(result.error);
   }
 
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { FormTextField } from '../../../components/fields/FormTextField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import type { ControlProps } from '../hooks/useHelperForm';
 import { ColorField } from './ColorField';
-import { ControlledTextField } from './ControlledTextField';
 import { FormSection } from './FormSection';
 import { LocationField } from './SuggestionField';
 
@@ -11,7 +11,7 @@ export function DetailsSection({ control }: ControlProps): ReactElement {
   return (
     <FormSection>
       <SectionHeading title="Details" icon="person-outline" />
-      <ControlledTextField
+      <FormTextField
         control={control}
         name="phone"
         label="Phone"
@@ -19,7 +19,7 @@ export function DetailsSection({ control }: ControlProps): ReactElement {
         keyboardType="phone-pad"
         autoComplete="off"
       />
-      <ControlledTextField
+      <FormTextField
         control={control}
         name="location"
         component={LocationField}
@@ -28,7 +28,7 @@ export function DetailsSection({ control }: ControlProps): ReactElement {
         placeholder="The house or site they work at"
         autoCapitalize="words"
       />
-      <ControlledTextField control={control} name="notes" label="Notes" isOptional multiline />
+      <FormTextField control={control} name="notes" label="Notes" isOptional multiline />
       <ColorField control={control} />
     </FormSection>
   );

@@ -4,9 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import type { Helper } from '../../../core/schema';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { countHelperRecords, type HelperRecordCounts } from '../../../state/countHelperRecords';
-import { showErrorToast, showToast } from '../../../state/toast';
+import { showToast } from '../../../state/toast';
 import { ArchiveSheet } from './ArchiveSheet';
 import { DeleteDialog } from './DeleteDialog';
 
@@ -14,6 +15,7 @@ type Confirmation = { kind: 'archive' } | { kind: 'delete'; counts: HelperRecord
 
 export function HelperActions({ helper }: { helper: Helper }): ReactElement {
   const runtime = useRuntime();
+  const { showError } = useErrorMessages();
   const navigation = useNavigation();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
 
@@ -24,7 +26,7 @@ export function HelperActions({ helper }: { helper: Helper }): ReactElement {
   async function openDeleteDialog(): Promise<void> {
     const counts = await countHelperRecords(runtime, helper);
     if (counts.ok) setConfirmation({ kind: 'delete', counts: counts.value });
-    else showErrorToast(runtime, counts.error);
+    else showError(counts.error);
   }
 
   function leaveForm(outcome: 'archived' | 'deleted'): void {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/fields/FormTextField';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import type { Helper } from '../../../core/schema';
 import { useHelperForm } from '../hooks/useHelperForm';
 import { useHelperSubmission } from '../hooks/useHelperSubmission';
 import { ArchivedBanner } from './ArchivedBanner';
-import { ControlledTextField } from './ControlledTextField';
 import { DetailsSection } from './DetailsSection';
 import { EffectiveDateSheet } from './EffectiveDateSheet';
 import { FormSection } from './FormSection';
@@ -28,7 +28,7 @@ export function HelperForm({ helper }: { helper: Helper | undefined }): ReactEle
     <ScreenScrollView footer={<Button label="Save" onPress={submitForm} />}>
       {helper?.archived ? <ArchivedBanner helper={helper} /> : null}
       <FormSection>
-        <ControlledTextField
+        <FormTextField
           control={control}
           name="name"
           label="Name"
@@ -39,7 +39,7 @@ export function HelperForm({ helper }: { helper: Helper | undefined }): ReactEle
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('rate')}
         />
-        <ControlledTextField
+        <FormTextField
           control={control}
           name="category"
           component={CategoryField}

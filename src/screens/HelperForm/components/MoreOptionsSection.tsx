@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { FormTextField } from '../../../components/fields/FormTextField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { SwitchRow } from '../../../components/fields/SwitchRow';
 import { Icon } from '../../../components/Icon';
@@ -12,7 +13,6 @@ import { SPACING } from '../../../constants/tokens';
 import { getPayslipLanguageName } from '../../../core/payslip/languages';
 import { PAYSLIP_LANGUAGES } from '../../../core/schema';
 import type { ControlProps } from '../hooks/useHelperForm';
-import { ControlledTextField } from './ControlledTextField';
 import { FormSection } from './FormSection';
 
 const LANGUAGE_OPTIONS = PAYSLIP_LANGUAGES.map((value) => ({
@@ -64,7 +64,7 @@ function OptionFields({ control }: ControlProps): ReactElement {
           />
         )}
       />
-      <ControlledTextField
+      <FormTextField
         control={control}
         name="recoveryLimitPercent"
         label="Advance recovery limit (%)"

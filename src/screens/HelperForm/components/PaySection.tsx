@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Controller, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { Banner } from '../../../components/Banner';
 import { CurrencyField } from '../../../components/currency/CurrencyField';
-import { AmountField } from '../../../components/fields/AmountField';
-import { DateField } from '../../../components/fields/DateField';
-import { Field } from '../../../components/fields/Field';
-import { SegmentedControl } from '../../../components/fields/SegmentedControl';
+import { FormAmountField } from '../../../components/fields/FormAmountField';
+import { FormDateField } from '../../../components/fields/FormDateField';
+import { FormTextField } from '../../../components/fields/FormTextField';
+import { SegmentedField } from '../../../components/fields/SegmentedField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { formatDate } from '../../../core/dates/formatDate';
 import { PAY_TYPE_LABELS, PAY_TYPE_UNITS } from '../../../core/helpers/describePayTerms';
@@ -14,7 +14,6 @@ import { listPayTermsSpans } from '../../../core/helpers/payTerms';
 import { type Helper, PAY_TYPES } from '../../../core/schema';
 import { useAppData, useCurrentDate } from '../../../hooks/useAppData';
 import type { ControlProps } from '../hooks/useHelperForm';
-import { ControlledTextField } from './ControlledTextField';
 import { FormSection } from './FormSection';
 import { SundayPayFields } from './SundayPayFields';
 import { WeeklyOffField } from './WeeklyOffField';
@@ -35,37 +34,27 @@ export function PaySection({
     <FormSection>
       <SectionHeading title="Pay" icon="wallet-outline" />
       {helper ? <ScheduledTermsBanner helper={helper} /> : null}
-      <Field label="Pay type">
-        <SegmentedControl
-          accessibilityLabel="Pay type"
-          options={PAY_TYPE_OPTIONS}
-          value={payType}
-          onChange={changePayType}
-        />
-      </Field>
-      <ControlledTextField
+      <SegmentedField
+        label="Pay type"
+        options={PAY_TYPE_OPTIONS}
+        value={payType}
+        onChange={changePayType}
+      />
+      <FormAmountField
         control={control}
         name="rate"
-        component={AmountField}
         label={`Rate per ${PAY_TYPE_UNITS[payType]}`}
       />
       {isFirstHelper ? <CurrencyField /> : null}
-      <Controller
+      <FormDateField
         control={control}
         name="startDate"
-        render={({ field, fieldState }) => (
-          <DateField
-            label="Start date"
-            hint="Attendance and pay count from this day."
-            value={field.value}
-            onChange={field.onChange}
-            errorMessage={fieldState.error?.message}
-          />
-        )}
+        label="Start date"
+        hint="Attendance and pay count from this day."
       />
       <WeeklyOffField control={control} />
       {payType === 'daily' ? null : (
-        <ControlledTextField
+        <FormTextField
           control={control}
           name="paidLeavePerMonth"
           label="Paid leave days per month"
@@ -82,6 +71,7 @@ export function PaySection({
 /** The form edits the newest terms, which are not today's while a change is scheduled. */
 function ScheduledTermsBanner({ helper }: { helper: Helper }): ReactElement | null {
   const currentDate = useCurrentDate();
+  // The first span holds the initial terms, and each later one a change.
   const newestChange = listPayTermsSpans(helper).slice(1).at(-1);
   if (!newestChange || newestChange.startDate <= currentDate) return null;
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { LabelValueRow } from '../../../components/LabelValueRow';
+import { SummaryPanel } from '../../../components/SummaryPanel';
 import { listPayTermDescriptions } from '../../../core/helpers/describePayTerms';
 import type { PayTerms } from '../../../core/schema';
 import { useSettings } from '../../../hooks/useAppData';
 import { useServices } from '../../../hooks/useRuntime';
-import { SummaryPanel } from './SummaryPanel';
 
 interface PayTermChangesProps {
   oldTerms: PayTerms;

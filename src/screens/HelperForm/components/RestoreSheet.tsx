@@ -9,9 +9,9 @@ import { getMaxDate } from '../../../core/dates/ranges';
 import { resumeEmployment } from '../../../core/helpers/employment';
 import type { Helper, IsoDate } from '../../../core/schema';
 import { useCurrentDate } from '../../../hooks/useAppData';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { restoreHelper } from '../../../state/commands/helpers';
-import { showErrorToast } from '../../../state/toast';
 
 interface RestoreSheetProps {
   helper: Helper;
@@ -28,13 +28,14 @@ function describeGap(helper: Helper, returnDate: IsoDate): string {
 
 export function RestoreSheet({ helper, onRestored, onClose }: RestoreSheetProps): ReactElement {
   const runtime = useRuntime();
+  const { showError } = useErrorMessages();
   const minDate = helper.endDate ?? helper.startDate;
   const [returnDate, setReturnDate] = useState(getMaxDate(useCurrentDate(), minDate));
 
   async function handleRestore(): Promise<void> {
     const result = await restoreHelper(runtime, { helperId: helper.id, returnDate });
     if (result.ok) onRestored();
-    else showErrorToast(runtime, result.error);
+    else showError(result.error);
   }
 
   return (

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components/Banner';
+import type { HelperLedger } from '../../../components/HelperLedgerLoader';
 import { LabelValueRow } from '../../../components/LabelValueRow';
 import { LoadFallback } from '../../../components/LoadFallback';
-import type { CurrencyAmount } from '../../../core/ledger/balances';
+import { SummaryPanel } from '../../../components/SummaryPanel';
+import { formatSum } from '../../../core/payslip/totals';
 import { calculateSettlement } from '../../../core/reports/settlement';
-import type { Helper, Ledger } from '../../../core/schema';
+import type { Helper } from '../../../core/schema';
 import { useSettings } from '../../../hooks/useAppData';
-import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+import { useServices } from '../../../hooks/useRuntime';
 import { useLedger } from '../../../hooks/useStoredData';
 import { usePaySummary } from '../../../hooks/usePaySummary';
-import { SummaryPanel } from './SummaryPanel';
 
 /** Shows what is owed in each direction. `helper` must be memoised. */
 export function SettlementSummary({ helper }: { helper: Helper }): ReactElement {
@@ -19,8 +20,8 @@ export function SettlementSummary({ helper }: { helper: Helper }): ReactElement 
   return <SettlementAmounts helper={helper} ledger={ledger.value} />;
 }
 
-function SettlementAmounts({ helper, ledger }: { helper: Helper; ledger: Ledger }): ReactElement {
-  const formatMoney = useMoneyFormatter();
+function SettlementAmounts({ helper, ledger }: HelperLedger): ReactElement {
+  const { locale } = useServices();
   const settings = useSettings();
   const summary = usePaySummary(helper, ledger);
   if (!summary.value) return <LoadFallback loadState={summary} />;
@@ -30,16 +31,12 @@ function SettlementAmounts({ helper, ledger }: { helper: Helper; ledger: Ledger 
     return <Banner tone="success" message="Nothing is owed either way." />;
   }
 
-  function formatAmounts(amounts: CurrencyAmount[]): string {
-    return amounts.map(({ amount, currency }) => formatMoney(amount, currency)).join(' + ');
-  }
-
   return (
     <SummaryPanel>
       {owedToHelper.length > 0 ? (
         <LabelValueRow
           label="You owe"
-          value={formatAmounts(owedToHelper)}
+          value={formatSum(owedToHelper, locale)}
           valueColor="primary"
           caption="Still to pay, after any advances and deductions"
         />
@@ -47,7 +44,7 @@ function SettlementAmounts({ helper, ledger }: { helper: Helper; ledger: Ledger 
       {owedByHelper.length > 0 ? (
         <LabelValueRow
           label="Owed to you"
-          value={formatAmounts(owedByHelper)}
+          value={formatSum(owedByHelper, locale)}
           valueColor="warning"
           caption="What their final pay does not cover"
         />

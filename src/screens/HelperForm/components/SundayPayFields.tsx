@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { AmountField } from '../../../components/fields/AmountField';
-import { Field } from '../../../components/fields/Field';
-import { SegmentedControl } from '../../../components/fields/SegmentedControl';
+import { FormAmountField } from '../../../components/fields/FormAmountField';
+import { FormTextField } from '../../../components/fields/FormTextField';
+import { SegmentedField } from '../../../components/fields/SegmentedField';
 import type { Option } from '../../../components/option';
 import type { SundayPremiumType } from '../../../core/schema';
 import type { ControlProps } from '../hooks/useHelperForm';
-import { ControlledTextField } from './ControlledTextField';
 
 const OPTIONS: Option<SundayPremiumType>[] = [
   { value: 'none', label: 'Normal' },
@@ -19,16 +18,9 @@ export function SundayPayFields({ control }: ControlProps): ReactElement {
   const { value, onChange } = useController({ control, name: 'sundayPremiumType' }).field;
   return (
     <>
-      <Field label="Sunday pay">
-        <SegmentedControl
-          accessibilityLabel="Sunday pay"
-          options={OPTIONS}
-          value={value}
-          onChange={onChange}
-        />
-      </Field>
+      <SegmentedField label="Sunday pay" options={OPTIONS} value={value} onChange={onChange} />
       {value === 'multiplier' ? (
-        <ControlledTextField
+        <FormTextField
           control={control}
           name="sundayMultiplier"
           label="Sunday multiplier"
@@ -37,12 +29,7 @@ export function SundayPayFields({ control }: ControlProps): ReactElement {
         />
       ) : null}
       {value === 'fixedExtra' ? (
-        <ControlledTextField
-          control={control}
-          name="sundayExtra"
-          component={AmountField}
-          label="Extra per Sunday worked"
-        />
+        <FormAmountField control={control} name="sundayExtra" label="Extra per Sunday worked" />
       ) : null}
     </>
   );

@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { AppError } from '../../../core/errors';
+import { needsEffectiveDate } from '../../../core/helpers/editHelper';
 import type { HelperFormValues } from '../../../core/helpers/helperForm';
-import { arePayTermsEqual } from '../../../core/helpers/payTerms';
-import { describeError } from '../../../core/messages/describeError';
-import { getLastClosedDate } from '../../../core/periods/closedRanges';
 import type { Helper, HelperInput, IsoDate } from '../../../core/schema';
 import { usePeriodContext } from '../../../hooks/useAppData';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useErrorMessages } from '../../../hooks/useErrorMessages';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { saveHelper } from '../../../state/commands/helpers';
-import { showErrorToast, showToast } from '../../../state/toast';
+import { showToast } from '../../../state/toast';
 import type { HelperFormApi } from './useHelperForm';
 
 interface HelperSubmission {
@@ -36,19 +35,10 @@ export function useHelperSubmission(
 ): HelperSubmission {
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const { closedRanges, currentDate } = usePeriodContext();
+  const periodContext = usePeriodContext();
+  const { getErrorMessage, showError } = useErrorMessages();
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
   const [pendingInput, setPendingInput] = useState<HelperInput | null>(null);
-
-  function needsEffectiveDate(input: HelperInput): boolean {
-    if (!helper || arePayTermsEqual(helper, input)) return false;
-    // Up to the first working day there is no earlier pay that the change could reprice.
-    return (
-      input.startDate < currentDate ||
-      helper.previousPayTerms.length > 0 ||
-      getLastClosedDate(closedRanges, helper.id) !== null
-    );
-  }
 
   async function saveInput(input: HelperInput, effectiveDate: IsoDate): Promise<void> {
     const result = await saveHelper(runtime, { input, effectiveDate });
@@ -65,14 +55,13 @@ export function useHelperSubmission(
 
   function showSaveError(error: AppError): void {
     // The toast is needed even for a field's error, because that field may be scrolled out of view.
-    showErrorToast(runtime, error);
+    showError(error);
     const fieldName = FIELD_NAMES_BY_ERROR[error.code];
-    if (fieldName)
-      form.setError(fieldName, { message: describeError(error, runtime.services.locale) });
+    if (fieldName) form.setError(fieldName, { message: getErrorMessage(error) });
   }
 
   async function handleValidInput(input: HelperInput): Promise<void> {
-    if (needsEffectiveDate(input)) setPendingInput(input);
+    if (helper && needsEffectiveDate(helper, input, periodContext)) setPendingInput(input);
     else await saveInput(input, input.startDate);
   }
 

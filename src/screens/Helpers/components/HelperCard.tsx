@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { ColorDot } from '../../../components/ColorDot';
+import { HelperTitle } from '../../../components/HelperTitle';
 import { Icon } from '../../../components/Icon';
 import { joinLabels } from '../../../components/joinLabels';
 import { Tag, TagGroup } from '../../../components/Tag';
-import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/tokens';
 import { describeRate } from '../../../core/helpers/describePayTerms';
 import { getPayTermsOn } from '../../../core/helpers/payTerms';
@@ -21,7 +21,6 @@ export function HelperCard({ helper }: { helper: Helper }): ReactElement {
   const { currency } = useSettings();
   const { id, name, category, location, archived } = helper;
   const rateText = describeRate(getPayTermsOn(helper, useCurrentDate()), currency, locale);
-  const caption = joinLabels([category, location], ' · ');
 
   return (
     <Card
@@ -32,14 +31,7 @@ export function HelperCard({ helper }: { helper: Helper }): ReactElement {
       <ColorDot color={helper.color} />
       <View style={styles.content}>
         <View>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {name}
-          </Text>
-          {caption ? (
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {caption}
-            </Text>
-          ) : null}
+          <HelperTitle helper={helper} />
         </View>
         <TagGroup>
           <Tag label={rateText} tone={archived ? 'muted' : 'primary'} />

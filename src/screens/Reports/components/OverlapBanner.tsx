@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
-import { TextButton } from '../../../components/TextButton';
+import { OpenPartsBanner } from '../../../components/salary/OpenPartsBanner';
 import { formatDateRange } from '../../../core/dates/formatDate';
 import { getPeriodRange } from '../../../core/dates/ranges';
-import { getPayTermsOn } from '../../../core/helpers/payTerms';
 import { findOverlappingRecord } from '../../../core/ledger/ledger';
-import { listOpenParts } from '../../../core/periods/payPeriods';
+import { isDailyPeriod, listOpenParts } from '../../../core/periods/payPeriods';
 import type { DateRange, Helper } from '../../../core/schema';
 import { formatCount } from '../../../core/text';
 import { useAppData, usePeriodContext } from '../../../hooks/useAppData';
@@ -26,9 +24,7 @@ export function OverlapBanner({
   const ledgers = useAppData((data) => data.ledgers);
   const periodContext = usePeriodContext();
   // Weekly and monthly pay keep their own periods, whatever the range.
-  const dailyHelpers = helpers.filter(
-    (helper) => getPayTermsOn(helper, range.endDate).payType === 'daily',
-  );
+  const dailyHelpers = helpers.filter((helper) => isDailyPeriod(helper, range));
   const [overlap, ...otherOverlaps] = dailyHelpers.flatMap((helper) => {
     const ledger = ledgers.get(helper.id);
     const record = ledger && findOverlappingRecord(ledger, range);
@@ -37,26 +33,18 @@ export function OverlapBanner({
   if (!overlap) return null;
 
   const openParts = listOpenParts(overlap.helper, range, periodContext);
-  const period = formatDateRange(getPeriodRange(overlap.record));
+  const periodText = formatDateRange(getPeriodRange(overlap.record));
   const otherHelpersText =
     otherOverlaps.length > 0
       ? `, and ${formatCount(otherOverlaps.length, 'other helper has', 'other helpers have')} closed days too`
       : '';
   return (
-    <Banner
+    <OpenPartsBanner
       icon="lock-closed"
       title="These dates overlap a saved record"
-      message={`${period} is already closed for ${overlap.helper.name}${otherHelpersText}. No day is paid twice.`}
-    >
-      {openParts.length === 0
-        ? null
-        : openParts.map((openPart) => (
-            <TextButton
-              key={openPart.startDate}
-              label={`Use ${formatDateRange(openPart)}`}
-              onPress={() => onSelectRange(openPart)}
-            />
-          ))}
-    </Banner>
+      message={`${periodText} is already closed for ${overlap.helper.name}${otherHelpersText}. No day is paid twice.`}
+      openParts={openParts}
+      onSelect={onSelectRange}
+    />
   );
 }

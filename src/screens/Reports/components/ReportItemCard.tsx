@@ -14,11 +14,9 @@ import type { StatusPresentation } from '../../../constants/dayStatuses';
 import { SPACING } from '../../../constants/tokens';
 import { formatDateRange } from '../../../core/dates/formatDate';
 import { getPeriodRange } from '../../../core/dates/ranges';
-import type { DeviceLocale } from '../../../core/locale';
-import { formatMoney } from '../../../core/money/formatMoney';
 import type { ReportItem } from '../../../core/reports/calculateReport';
 import { isOpenItem } from '../../../core/reports/reportItems';
-import { useServices } from '../../../hooks/useRuntime';
+import { type MoneyFormatter, useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { ReportItemActions } from './ReportItemActions';
 
 interface ReportItemCardProps {
@@ -28,11 +26,11 @@ interface ReportItemCardProps {
   onShare: () => void;
 }
 
-function listTags(item: ReportItem, locale: DeviceLocale): StatusPresentation[] {
+function listTags(item: ReportItem, formatMoney: MoneyFormatter): StatusPresentation[] {
   const { dayCounts, isFinalSettlement } = item.breakdown;
   const tags: StatusPresentation[] = isOpenItem(item)
     ? [{ label: 'Not closed', icon: 'lock-open-outline', tone: 'muted' }]
-    : [getPaymentPresentation(item.paymentStatus, item.currency, locale)];
+    : [getPaymentPresentation(item.paymentStatus, item.currency, formatMoney)];
   if (isOpenItem(item) && dayCounts.unmarked > 0) {
     tags.push({ label: `${dayCounts.unmarked} unmarked`, icon: 'warning', tone: 'warning' });
   }
@@ -46,17 +44,17 @@ export function ReportItemCard({
   onToggle,
   onShare,
 }: ReportItemCardProps): ReactElement {
-  const { locale } = useServices();
+  const formatMoney = useMoneyFormatter();
   const { helper, breakdown, currency } = item;
-  const period = formatDateRange(getPeriodRange(breakdown));
-  const netText = formatMoney(breakdown.net, currency, locale);
-  const tags = listTags(item, locale);
+  const periodText = formatDateRange(getPeriodRange(breakdown));
+  const netText = formatMoney(breakdown.net, currency);
+  const tags = listTags(item, formatMoney);
   return (
     <Card>
       <Pressable
         accessibilityLabel={joinLabels([
           helper.name,
-          period,
+          periodText,
           netText,
           ...tags.map((tag) => tag.label),
         ])}
@@ -77,7 +75,7 @@ export function ReportItemCard({
         <View style={styles.statusRow}>
           <View style={styles.status}>
             <Text variant="caption" color="muted">
-              {period}
+              {periodText}
             </Text>
             {tags.map((tag) => (
               <Tag key={tag.icon} {...tag} />

@@ -10,7 +10,7 @@ import { getPeriodRange } from '../../../core/dates/ranges';
 import { describeCoverage } from '../../../core/payslip/coverage';
 import { formatNetTotal, formatPaymentTotal, formatSum } from '../../../core/payslip/totals';
 import type { ReportItem } from '../../../core/reports/calculateReport';
-import { isOpenItem } from '../../../core/reports/reportItems';
+import { isOpenItem, listPaidAmounts } from '../../../core/reports/reportItems';
 import { useServices } from '../../../hooks/useRuntime';
 import type { ReportFilter } from '../useReportFilter';
 
@@ -25,12 +25,7 @@ export function ReportSummary({ items, filter, onShare }: ReportSummaryProps): R
   const navigation = useNavigation();
   const { locale } = useServices();
   const openItems = items.filter(isOpenItem);
-  const paidAmounts = items
-    .map(({ currency, breakdown, paymentStatus }) => ({
-      currency,
-      amount: breakdown.net - paymentStatus.dueAmount,
-    }))
-    .filter(({ amount }) => amount > 0);
+  const paidAmounts = listPaidAmounts(items);
 
   function startClose(): void {
     const [firstItem] = openItems;

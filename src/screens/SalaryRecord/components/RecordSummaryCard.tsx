@@ -6,14 +6,12 @@ import { HeroCard } from '../../../components/HeroCard';
 import { getPaymentPresentation } from '../../../components/salary/paymentPresentation';
 import { Tag } from '../../../components/Tag';
 import { SPACING } from '../../../constants/tokens';
-import { getLocalDate } from '../../../core/dates/calendar';
-import { formatDate, formatDateRange } from '../../../core/dates/formatDate';
+import { formatDateRange, formatTimestampDate } from '../../../core/dates/formatDate';
 import { getPeriodRange } from '../../../core/dates/ranges';
 import { getDefaultPaymentMethod } from '../../../core/ledger/ledgerLists';
 import type { ClosedReportItem } from '../../../core/reports/calculateReport';
 import type { Ledger } from '../../../core/schema';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
-import { useServices } from '../../../hooks/useRuntime';
 import { PaymentSheet } from './PaymentSheet';
 
 export function RecordSummaryCard({
@@ -23,7 +21,6 @@ export function RecordSummaryCard({
   item: ClosedReportItem;
   ledger: Ledger;
 }): ReactElement {
-  const { locale } = useServices();
   const formatMoney = useMoneyFormatter();
   const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(false);
   const { breakdown: record, currency, paymentStatus } = item;
@@ -35,11 +32,8 @@ export function RecordSummaryCard({
       caption={formatDateRange(getPeriodRange(record))}
     >
       <View style={styles.tags}>
-        <Tag {...getPaymentPresentation(paymentStatus, currency, locale)} />
-        <Tag
-          icon="lock-closed"
-          label={`Closed ${formatDate(getLocalDate(new Date(record.closedAt)))}`}
-        />
+        <Tag {...getPaymentPresentation(paymentStatus, currency, formatMoney)} />
+        <Tag icon="lock-closed" label={`Closed ${formatTimestampDate(record.closedAt)}`} />
       </View>
       {paymentStatus.dueAmount > 0 ? (
         <Button

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { EraseCard } from '../../../components/backup/EraseCard';
-import { formatExportDate } from '../../../components/backup/formatExportDate';
 import { useBackupExport } from '../../../components/backup/useBackupExport';
 import { useBackupImport } from '../../../components/backup/useBackupImport';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { SettingsGroup } from '../../../components/settings/SettingsGroup';
 import { SettingsButtonRow } from '../../../components/settings/SettingsRow';
+import { formatTimestampDate } from '../../../core/dates/formatDate';
 import { useSettings } from '../../../hooks/useAppData';
 
 export function DataSection(): ReactElement {
@@ -21,7 +21,7 @@ export function DataSection(): ReactElement {
           icon="share-outline"
           title="Export backup"
           subtitle={
-            lastExportAt ? `Last saved ${formatExportDate(lastExportAt)}` : 'No backup saved yet'
+            lastExportAt ? `Last saved ${formatTimestampDate(lastExportAt)}` : 'No backup saved yet'
           }
           onPress={startExport}
         />

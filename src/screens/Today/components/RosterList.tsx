@@ -7,8 +7,8 @@ import { AttendanceRow } from '../../../components/attendance/AttendanceRow';
 import { useAttendanceEditor } from '../../../components/attendance/useAttendanceEditor';
 import { BackupReminderCard } from '../../../components/BackupReminderCard';
 import { Card } from '../../../components/Card';
-import { FilterChipRow } from '../../../components/FilterChipRow';
 import { LoadFallback } from '../../../components/LoadFallback';
+import { LocationFilterBar } from '../../../components/LocationFilterBar';
 import { PayDueCard } from '../../../components/PayDueCard';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/tokens';
@@ -32,11 +32,7 @@ export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactEl
 
   return (
     <>
-      {locationChips ? (
-        <View style={styles.filter}>
-          <FilterChipRow {...locationChips} />
-        </View>
-      ) : null}
+      {locationChips ? <LocationFilterBar {...locationChips} /> : null}
       <FlashList
         // A new location starts at the top, where its summary is.
         key={locationChips?.value}
@@ -71,7 +67,6 @@ export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  filter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   header: {
     gap: SPACING.sm,
     paddingTop: SPACING.xs,
