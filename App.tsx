@@ -34,7 +34,7 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <RuntimeContext value={getRuntime(services)}>
-            <StartupGate />
+            <AppLoader />
           </RuntimeContext>
         </KeyboardProvider>
       </SafeAreaProvider>
@@ -43,7 +43,7 @@ export function App({ services }: { services: Services }): ReactElement {
 }
 
 /** Keeps the splash screen visible until the fonts and the stored data have loaded or failed. */
-function StartupGate(): ReactElement | null {
+function AppLoader(): ReactElement | null {
   const startupStatus = useStartup();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const themePreference = useAppData((data) => data.settings.themePreference);

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { ADD_BUTTON_SIZE, BORDER_WIDTH, DURATION_MS, SPACING } from '../constants/tokens';
 import { createStyleHook } from '../hooks/createStyleHook';
-import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useRuntime } from '../hooks/useRuntime';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -14,17 +14,17 @@ interface AddButtonProps {
   onPress: () => void;
 }
 
-/** Lifts the button above a toast of two lines. */
-const TOAST_CLEARANCE = 76;
+/** The upward offset that keeps the button above a two-line toast. */
+const TOAST_OFFSET = 76;
 
-/** Floats over a list, which must add `ADD_BUTTON_SIZE` to its bottom clearance. */
+/** Absolutely positioned over a list, which must add `ADD_BUTTON_SIZE` to its bottom padding. */
 export function AddButton({ accessibilityLabel, onPress }: AddButtonProps): ReactElement {
   const styles = useStyles();
-  const bottom = useBottomClearance() - SPACING.lg;
+  const bottom = useBottomPadding() - SPACING.lg;
   const hasToast = useStore(useRuntime().toastStore, (state) => state.toast !== null);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateY: withTiming(hasToast ? -TOAST_CLEARANCE : 0, { duration: DURATION_MS.short }) },
+      { translateY: withTiming(hasToast ? -TOAST_OFFSET : 0, { duration: DURATION_MS.short }) },
     ],
   }));
   return (

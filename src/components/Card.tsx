@@ -23,12 +23,13 @@ export function Card({
   accessibilityLabel,
 }: CardProps): ReactElement {
   const styles = useStyles();
-  if (!onPress)
+  if (!onPress) {
     return (
       <View testID={testID} style={[styles.card, style]}>
         {children}
       </View>
     );
+  }
   return (
     <Pressable
       testID={testID}

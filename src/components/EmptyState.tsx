@@ -10,7 +10,7 @@ import { Text } from './Text';
 interface EmptyStateProps {
   icon: IconName;
   title: string;
-  /** Says what to do next. */
+  /** States the user's next action. */
   message: string;
   tone?: Tone;
   action?: { label: string; icon?: IconName; onPress: () => unknown };

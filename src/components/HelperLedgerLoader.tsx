@@ -16,7 +16,7 @@ interface HelperLedgerLoaderProps {
   children: (helperLedger: HelperLedger) => ReactNode;
 }
 
-/** Renders `children` once the helper's ledger is loaded, and the reason until then. */
+/** Renders `children` once the helper's ledger is loaded, and a fallback until then. */
 export function HelperLedgerLoader({ helperId, children }: HelperLedgerLoaderProps): ReactElement {
   const helper = useHelper(helperId);
   const ledger = useLedger(helperId);

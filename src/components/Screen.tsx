@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../hooks/createStyleHook';
 
-/** Applies the top and side insets. Scrolling content applies the bottom one: `useBottomClearance`. */
+/** Applies the top and side insets. Scrolling content applies the bottom one: `useBottomPadding`. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();

@@ -10,7 +10,7 @@ interface ScreenFooterProps extends Pick<ViewProps, 'onLayout'> {
   children: ReactNode;
 }
 
-/** Holds a stack screen's main action above the home bar, or above the keyboard when it is open. */
+/** Holds a stack screen's main action above the bottom inset, or above the keyboard when it is open. */
 export function ScreenFooter({ children, onLayout }: ScreenFooterProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();

@@ -2,8 +2,8 @@ import { type ComponentProps, type ReactElement, type ReactNode, useState } from
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { FOCUSED_FIELD_CLEARANCE, SPACING } from '../constants/tokens';
-import { useBottomClearance } from '../hooks/useBottomClearance';
+import { FOCUSED_FIELD_OFFSET, SPACING } from '../constants/tokens';
+import { useBottomPadding } from '../hooks/useBottomPadding';
 import { ScreenFooter } from './ScreenFooter';
 
 interface ScreenScrollViewProps extends Pick<
@@ -17,17 +17,17 @@ interface ScreenScrollViewProps extends Pick<
 
 /** A screen's scrolling body. It keeps the focused field above the keyboard and the footer. */
 export function ScreenScrollView({ children, footer, ref }: ScreenScrollViewProps): ReactElement {
-  const bottomClearance = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         ref={ref}
-        bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+        bottomOffset={footerHeight + FOCUSED_FIELD_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: footer ? SPACING.xxl : bottomClearance },
+          { paddingBottom: footer ? SPACING.xxl : paddingBottom },
         ]}
       >
         {children}

@@ -29,4 +29,4 @@ export const MIN_TOUCH_SIZE = 48;
 export const TAB_BAR_HEIGHT = 80;
 export const ADD_BUTTON_SIZE = 56;
 /** The space kept visible below a focused input, for its hint or error message. */
-export const FOCUSED_FIELD_CLEARANCE = 48;
+export const FOCUSED_FIELD_OFFSET = 48;

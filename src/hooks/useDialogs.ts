@@ -28,7 +28,7 @@ export type RequestChoice = <const Value>(request: ChoiceRequest<Value>) => Prom
 export interface Dialogs {
   requestChoice: RequestChoice;
   requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
-  /** Asks before unsaved input is lost. */
+  /** Resolves to true when the user agrees to discard unsaved input. */
   confirmDiscard: () => Promise<boolean>;
   showMessage: (text: DialogText) => Promise<void>;
 }

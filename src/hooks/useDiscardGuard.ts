@@ -4,8 +4,8 @@ import { useRef } from 'react';
 import { useDialogs } from './useDialogs';
 
 /**
- * Asks before a stack screen with unsaved changes is left by any button, gesture or link.
- * Returns a function that skips the question, to call before navigating away after a save.
+ * While `hasUnsavedChanges`, requires a confirmation for any action that removes the stack screen.
+ * Returns a function that disables the guard, to call before navigating away after a save.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { type PaySummary, splitAtDuePeriods, summarizePay } from '../core/reports/paySummary';
 import type { Helper, Ledger } from '../core/schema';
 import { useCurrentDate } from './useAppData';
-import { useHelperPeriods } from './useHelperPeriods';
 import { useOpenItems } from './useReport';
+import { useHelperPeriods } from './useReportPeriods';
 import { combineLoadStates, type Loadable } from './useStoredData';
 
 export function usePaySummary(helper: Helper, ledger: Ledger): Loadable<PaySummary> {
@@ -21,5 +21,5 @@ export function usePaySummary(helper: Helper, ledger: Ledger): Loadable<PaySumma
       openPeriods && duePeriods && items && summarizePay(ledger, items, duePeriods, currentDate),
     [openPeriods, duePeriods, items, ledger, currentDate],
   );
-  return { ...[openState, dueState, itemsState].reduce(combineLoadStates), value };
+  return { ...combineLoadStates(openState, dueState, itemsState), value };
 }

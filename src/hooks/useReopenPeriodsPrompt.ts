@@ -21,7 +21,7 @@ export function useReopenPeriodsPrompt(): (request: ReopenPeriodsRequest) => Pro
       });
       if (!isConfirmed) return false;
     }
-    for (const { startDate } of [...periods].reverse()) {
+    for (const { startDate } of periods.toReversed()) {
       if (!(await promptReopen({ helperId, date: startDate, purpose }))) return false;
     }
     return true;

@@ -62,7 +62,8 @@ async function reopenAfterConfirmation(
 
   const { paidAmount } = getPaymentStatus(ledger.value, record.id);
   const paidText = formatMoney(paidAmount, record.currency, runtime.services.locale);
-  const keepPayments = paidAmount > 0 && (await requestKeepPayments(dialogs, paidText, periodText));
+  const keepPayments =
+    paidAmount > 0 ? await requestKeepPayments(dialogs, paidText, periodText) : false;
   if (keepPayments === null) return createSuccess(false);
 
   const result = await reopenPeriod(runtime, { helperId, salaryRecordId: record.id, keepPayments });

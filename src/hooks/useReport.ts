@@ -1,87 +1,27 @@
 import { useMemo } from 'react';
 
 import { hasOpenBalance } from '../core/ledger/balances';
-import { listRequiredDates, type ReportData } from '../core/reports/calculatePeriodSalary';
 import {
   calculateOpenItems,
   calculateReport,
-  listScopeRecords,
   type OpenReportItem,
   type ReportItem,
 } from '../core/reports/calculateReport';
 import {
-  DUE_SCOPE,
   type HelperPeriods,
-  listCandidatePeriods,
-  listDueRanges,
-  listPrecedingPeriods,
-  listSelectionDates,
   OPEN_PERIODS_SCOPE,
   type ReportScope,
-  selectReportPeriods,
 } from '../core/reports/reportPeriods';
 import type { RecoveryChoices } from '../core/salary/allocateAdjustments';
 import type { DateRange, Helper } from '../core/schema';
-import { useAppData, useCurrentDate, usePeriodContext, useSettings } from './useAppData';
-import {
-  combineLoadStates,
-  type Loadable,
-  useAttendanceOnDates,
-  useStoredData,
-} from './useStoredData';
+import { useAppData } from './useAppData';
+import { useReportData } from './useReportData';
+import { usePrecedingPeriods, useReportPeriods } from './useReportPeriods';
+import { combineLoadStates, type Loadable } from './useStoredData';
 
 const NO_HELPER_PERIODS: HelperPeriods[] = [];
 
-function useSelectedPeriods(
-  candidates: HelperPeriods[],
-  scope: ReportScope,
-): Loadable<HelperPeriods[]> {
-  const closedRanges = useAppData((data) => data.closedRanges);
-  const dates = useMemo(
-    () => listSelectionDates(candidates, closedRanges),
-    [candidates, closedRanges],
-  );
-  const { value: attendanceDays, ...loadState } = useAttendanceOnDates(dates);
-  const value = useMemo(
-    () => attendanceDays && selectReportPeriods(candidates, scope, closedRanges, attendanceDays),
-    [candidates, scope, closedRanges, attendanceDays],
-  );
-  return { ...loadState, value };
-}
-
-/** Returns each helper's open periods in `scope`. It reads no ledger. Memoise both arguments. */
-export function useReportPeriods(
-  helpers: readonly Helper[],
-  scope: ReportScope,
-): Loadable<HelperPeriods[]> {
-  const context = usePeriodContext();
-  const candidates = useMemo(
-    () => listCandidatePeriods(helpers, scope, context),
-    [helpers, scope, context],
-  );
-  return useSelectedPeriods(candidates, scope);
-}
-
-/** Returns every helper's due dates, with consecutive periods merged. */
-export function useDueRanges(): Loadable<HelperPeriods[]> {
-  const context = usePeriodContext();
-  const candidates = useMemo(() => listDueRanges(context), [context]);
-  return useSelectedPeriods(candidates, DUE_SCOPE);
-}
-
-/** Returns the open periods before each helper's first of the memoised `helperPeriods`. */
-export function usePrecedingPeriods(
-  helperPeriods: readonly HelperPeriods[],
-): Loadable<HelperPeriods[]> {
-  const context = usePeriodContext();
-  const candidates = useMemo(
-    () => listPrecedingPeriods(helperPeriods, context),
-    [helperPeriods, context],
-  );
-  return useSelectedPeriods(candidates, OPEN_PERIODS_SCOPE);
-}
-
-/** Keeps the helpers whose pay can depend on an earlier open period, so that no other loads one. */
+/** Filters `helperPeriods` to open balances, the only way in which an earlier period changes pay. */
 function usePeriodsWithOpenBalance(helperPeriods: readonly HelperPeriods[]): HelperPeriods[] {
   const ledgers = useAppData((data) => data.ledgers);
   return useMemo(
@@ -94,52 +34,11 @@ function usePeriodsWithOpenBalance(helperPeriods: readonly HelperPeriods[]): Hel
   );
 }
 
-/** Loads the attendance, ledgers and saved records that `helperPeriods` and `scope` need. */
-function useReportData(
-  helperPeriods: readonly HelperPeriods[],
-  scope: ReportScope,
-): Loadable<ReportData> {
-  const settings = useSettings();
-  const currentDate = useCurrentDate();
-  const closedRanges = useAppData((data) => data.closedRanges);
-  const ledgers = useAppData((data) => data.ledgers);
-  const salaryRecords = useAppData((data) => data.salaryRecords);
-
-  const dates = useMemo(
-    () => listRequiredDates(helperPeriods.flatMap(({ periods }) => periods)),
-    [helperPeriods],
-  );
-  const ledgerRequest = useMemo(() => {
-    const ledgerHelperIds = helperPeriods.map(({ helper }) => helper.id);
-    const loadedLedgers = ledgerHelperIds.flatMap((helperId) => ledgers.get(helperId) ?? []);
-    const scopeRecords = loadedLedgers.flatMap((ledger) => listScopeRecords(ledger, scope));
-    return { ledgerHelperIds, salaryRecords: scopeRecords };
-  }, [helperPeriods, ledgers, scope]);
-
-  const attendance = useAttendanceOnDates(dates);
-  const loadState = combineLoadStates(attendance, useStoredData(ledgerRequest));
-  const attendanceDays = loadState.isLoaded ? attendance.value : null;
-  const value = useMemo(
-    () =>
-      attendanceDays && {
-        settings,
-        closedRanges,
-        attendanceDays,
-        ledgers,
-        salaryRecords,
-        currentDate,
-      },
-    [settings, closedRanges, attendanceDays, ledgers, salaryRecords, currentDate],
-  );
-  return { ...loadState, value };
-}
-
 /** Returns the open periods and saved records of `helpers` in `scope`. Memoise both arguments. */
 export function useReport(helpers: readonly Helper[], scope: ReportScope): Loadable<ReportItem[]> {
   const { value: helperPeriods, ...periodsState } = useReportPeriods(helpers, scope);
-  const { value: precedingPeriods, ...precedingState } = usePrecedingPeriods(
-    usePeriodsWithOpenBalance(helperPeriods ?? NO_HELPER_PERIODS),
-  );
+  const periodsWithBalance = usePeriodsWithOpenBalance(helperPeriods ?? NO_HELPER_PERIODS);
+  const { value: precedingPeriods, ...precedingState } = usePrecedingPeriods(periodsWithBalance);
   const requiredPeriods = useMemo(
     () => [...(helperPeriods ?? []), ...(precedingPeriods ?? [])],
     [helperPeriods, precedingPeriods],
@@ -153,7 +52,7 @@ export function useReport(helpers: readonly Helper[], scope: ReportScope): Loada
       calculateReport(data, helperPeriods, scope, precedingPeriods),
     [data, helperPeriods, scope, precedingPeriods],
   );
-  return { ...[periodsState, precedingState, dataState].reduce(combineLoadStates), value };
+  return { ...combineLoadStates(periodsState, precedingState, dataState), value };
 }
 
 /** Returns exactly what closing only the open periods in `scope` would save. Memoise both arguments. */
@@ -191,7 +90,7 @@ export function useOpenItems(
   return { ...loadState, value };
 }
 
-export function useOpenPeriod(
+export function useOpenItem(
   helper: Helper,
   { startDate, endDate }: DateRange,
   choices?: RecoveryChoices,

@@ -21,14 +21,11 @@ export interface Loadable<T> extends LoadState {
   value: T | null;
 }
 
-export function combineLoadStates(first: LoadState, second: LoadState): LoadState {
+export function combineLoadStates(...loadStates: LoadState[]): LoadState {
   return {
-    isLoaded: first.isLoaded && second.isLoaded,
-    error: first.error ?? second.error,
-    retryLoad: (): void => {
-      first.retryLoad();
-      second.retryLoad();
-    },
+    isLoaded: loadStates.every(({ isLoaded }) => isLoaded),
+    error: loadStates.find(({ error }) => error !== null)?.error ?? null,
+    retryLoad: () => loadStates.forEach(({ retryLoad }) => retryLoad()),
   };
 }
 

@@ -5,7 +5,7 @@ import { useCurrentDate } from '../../hooks/useAppData';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { DatedCard } from '../DatedCard';
 import { joinLabels } from '../joinLabels';
-import { describeState, KIND_PRESENTATIONS } from './adjustmentPresentation';
+import { ADJUSTMENT_PRESENTATIONS, describeAdjustmentState } from './adjustmentPresentation';
 import { AdjustmentProgress } from './AdjustmentProgress';
 
 interface AdjustmentCardProps {
@@ -18,14 +18,15 @@ export function AdjustmentCard({ adjustment, helper, onPress }: AdjustmentCardPr
   const formatMoney = useMoneyFormatter();
   const currentDate = useCurrentDate();
   const { kind, amount, date, reason, state } = adjustment;
-  const { label, tone } = KIND_PRESENTATIONS[kind];
+  const { label, tone } = ADJUSTMENT_PRESENTATIONS[kind];
   const year = date.slice(0, 4);
+  const isCurrentYear = currentDate.startsWith(year);
   const showsProgress = kind === 'advance' && state === 'open';
   const caption = joinLabels(
     [
       reason && label,
-      !showsProgress && describeState(adjustment, formatMoney),
-      !currentDate.startsWith(year) && year,
+      !showsProgress && describeAdjustmentState(adjustment, formatMoney),
+      !isCurrentYear && year,
     ],
     ' · ',
   );

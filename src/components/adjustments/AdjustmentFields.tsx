@@ -10,7 +10,7 @@ import {
   type IsoDate,
 } from '../../core/schema';
 import { useCurrentDate } from '../../hooks/useAppData';
-import { useHelperPeriods } from '../../hooks/useHelperPeriods';
+import { useHelperPeriods } from '../../hooks/useReportPeriods';
 import { FormAmountField } from '../fields/FormAmountField';
 import { FormDateField } from '../fields/FormDateField';
 import { FormTextField } from '../fields/FormTextField';
@@ -20,7 +20,7 @@ import {
   type AdjustmentFormValues,
   hasInstalment,
 } from './adjustmentForm';
-import { INSTALMENT_INTERVALS, KIND_PRESENTATIONS } from './adjustmentPresentation';
+import { ADJUSTMENT_PRESENTATIONS, INSTALMENT_INTERVALS } from './adjustmentPresentation';
 
 interface AdjustmentFieldsProps {
   helper: Helper;
@@ -29,7 +29,7 @@ interface AdjustmentFieldsProps {
 
 const KIND_OPTIONS = ADJUSTMENT_KINDS.map((kind) => ({
   value: kind,
-  label: KIND_PRESENTATIONS[kind].label,
+  label: ADJUSTMENT_PRESENTATIONS[kind].label,
 }));
 
 const KIND_HINTS: Record<AdjustmentKind, string> = {

@@ -20,7 +20,7 @@ import {
   buildFormValues,
   createAdjustmentFormSchema,
 } from './adjustmentForm';
-import { KIND_PRESENTATIONS } from './adjustmentPresentation';
+import { ADJUSTMENT_PRESENTATIONS } from './adjustmentPresentation';
 
 interface AdjustmentFormSheetProps {
   helper: Helper;
@@ -51,7 +51,7 @@ export function AdjustmentFormSheet({
     if (!result.ok) return showError(result.error);
     onClose();
     showToast(runtime, {
-      message: `${KIND_PRESENTATIONS[fields.kind].label} saved.`,
+      message: `${ADJUSTMENT_PRESENTATIONS[fields.kind].label} saved.`,
       tone: 'info',
     });
     // No later salary follows a closed final settlement, so only reopening it applies this amount.

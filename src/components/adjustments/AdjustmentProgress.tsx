@@ -7,7 +7,11 @@ import type { Adjustment, Helper } from '../../core/schema';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
-import { describeRecovery, describeState, KIND_PRESENTATIONS } from './adjustmentPresentation';
+import {
+  ADJUSTMENT_PRESENTATIONS,
+  describeAdjustmentState,
+  describeRecovery,
+} from './adjustmentPresentation';
 
 interface AdjustmentProgressProps {
   adjustment: Adjustment;
@@ -24,11 +28,11 @@ export function AdjustmentProgress({ adjustment, helper }: AdjustmentProgressPro
         // A recycled list row would otherwise animate from the previous adjustment's progress.
         key={adjustment.id}
         progress={settledAmount / amount}
-        tone={state === 'settled' ? 'success' : KIND_PRESENTATIONS[kind].tone}
+        tone={state === 'settled' ? 'success' : ADJUSTMENT_PRESENTATIONS[kind].tone}
         accessibilityLabel={`${formatMoney(settledAmount)} of ${formatMoney(amount)} settled`}
       />
       <View style={styles.labels}>
-        <Text variant="captionStrong">{describeState(adjustment, formatMoney)}</Text>
+        <Text variant="captionStrong">{describeAdjustmentState(adjustment, formatMoney)}</Text>
         {kind === 'advance' && state === 'open' && !helper.archived ? (
           <Text variant="caption" color="muted">
             Recover {describeRecovery(adjustment, helper.payType, formatMoney)}

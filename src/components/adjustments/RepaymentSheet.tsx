@@ -18,7 +18,7 @@ import { FormAmountField } from '../fields/FormAmountField';
 import { FormDateField } from '../fields/FormDateField';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { Text } from '../Text';
-import { describeState, KIND_PRESENTATIONS } from './adjustmentPresentation';
+import { ADJUSTMENT_PRESENTATIONS, describeAdjustmentState } from './adjustmentPresentation';
 
 export type RepaymentKind = RepaymentInput['kind'];
 
@@ -63,7 +63,7 @@ export function RepaymentSheet({ adjustment, kind, onClose }: RepaymentSheetProp
   return (
     <BottomSheet
       title={SHEET_TEXTS[kind].title}
-      subtitle={`${KIND_PRESENTATIONS[adjustment.kind].label} · ${describeState(adjustment, formatMoney)}`}
+      subtitle={`${ADJUSTMENT_PRESENTATIONS[adjustment.kind].label} · ${describeAdjustmentState(adjustment, formatMoney)}`}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={<Button label="Save" onPress={handleSubmit(handleSave)} />}

@@ -11,7 +11,7 @@ import { Divider } from '../Divider';
 import { ExpandableText } from '../ExpandableText';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { Text } from '../Text';
-import { describeState, KIND_PRESENTATIONS } from './adjustmentPresentation';
+import { ADJUSTMENT_PRESENTATIONS, describeAdjustmentState } from './adjustmentPresentation';
 import { AdjustmentProgress } from './AdjustmentProgress';
 import { type RepaymentKind, RepaymentSheet } from './RepaymentSheet';
 import { StatementRow } from './StatementRow';
@@ -56,7 +56,7 @@ export function StatementSheet({
   }
   return (
     <BottomSheet
-      title={`${KIND_PRESENTATIONS[kind].label} of ${formatMoney(amount)}`}
+      title={`${ADJUSTMENT_PRESENTATIONS[kind].label} of ${formatMoney(amount)}`}
       subtitle={formatDate(date, 'full')}
       onClose={onClose}
       footer={
@@ -79,7 +79,7 @@ export function StatementSheet({
     >
       {reason ? <ExpandableText text={reason} /> : null}
       {kind === 'bonus' ? (
-        <Text variant="captionStrong">{describeState(adjustment, formatMoney)}</Text>
+        <Text variant="captionStrong">{describeAdjustmentState(adjustment, formatMoney)}</Text>
       ) : (
         <AdjustmentProgress adjustment={adjustment} helper={helper} />
       )}

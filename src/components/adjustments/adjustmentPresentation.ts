@@ -3,7 +3,7 @@ import { getRemainingBalance } from '../../core/ledger/adjustments';
 import type { Adjustment, AdjustmentKind, PayType } from '../../core/schema';
 import type { MoneyFormatter } from '../../hooks/useMoneyFormatter';
 
-export const KIND_PRESENTATIONS: Record<AdjustmentKind, Omit<StatusPresentation, 'icon'>> = {
+export const ADJUSTMENT_PRESENTATIONS: Record<AdjustmentKind, Omit<StatusPresentation, 'icon'>> = {
   advance: { label: 'Advance', tone: 'secondary' },
   bonus: { label: 'Bonus', tone: 'success' },
   deduction: { label: 'Deduction', tone: 'danger' },
@@ -16,7 +16,10 @@ export const INSTALMENT_INTERVALS: Record<PayType, string> = {
 };
 
 /** Returns "₹4,000.00 left", "Settled", or the state of a bonus. */
-export function describeState(adjustment: Adjustment, formatMoney: MoneyFormatter): string {
+export function describeAdjustmentState(
+  adjustment: Adjustment,
+  formatMoney: MoneyFormatter,
+): string {
   const isSettled = adjustment.state === 'settled';
   if (adjustment.kind === 'bonus') return isSettled ? 'Added to pay' : 'To be added to pay';
   return isSettled ? 'Settled' : `${formatMoney(getRemainingBalance(adjustment))} left`;

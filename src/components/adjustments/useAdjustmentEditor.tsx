@@ -25,8 +25,9 @@ export function useAdjustmentEditor(helper: Helper, ledger: Ledger): AdjustmentE
   }
 
   function renderSheet(): ReactElement | null {
-    if (draft)
+    if (draft) {
       return <AdjustmentFormSheet helper={helper} draft={draft} onClose={() => setDraft(null)} />;
+    }
     if (!adjustment) return null;
     return (
       <StatementSheet

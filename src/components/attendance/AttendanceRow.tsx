@@ -45,7 +45,7 @@ export function AttendanceRow({ helper, calendarDay, editor }: AttendanceRowProp
         accessibilityHint="Opens the note and all statuses"
         onPress={() => editor.openSheet(helperDay)}
         onLongPress={() => editor.openSheet(helperDay)}
-        style={styles.identity}
+        style={styles.helperButton}
       >
         <ColorDot color={helper.color} />
         <View style={styles.labels}>
@@ -55,7 +55,7 @@ export function AttendanceRow({ helper, calendarDay, editor }: AttendanceRowProp
         </View>
       </Pressable>
       <StatusChip
-        helperName={helper.name}
+        labelPrefix={helper.name}
         status={status}
         isClosed={isClosed}
         onPress={() => editor.cycleStatus(helperDay)}
@@ -78,7 +78,7 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElem
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  identity: {
+  helperButton: {
     flex: 1,
     minHeight: 64,
     flexDirection: 'row',

@@ -14,8 +14,8 @@ import { MonthGrid } from '../calendar/MonthGrid';
 import { Icon } from '../Icon';
 import { joinLabels } from '../joinLabels';
 import { LoadErrorBanner } from '../LoadErrorBanner';
-import { Legend } from './Legend';
 import { StatusIcon } from './StatusIcon';
+import { StatusLegend } from './StatusLegend';
 import { useAttendanceEditor } from './useAttendanceEditor';
 
 interface HelperMonthGridProps {
@@ -62,7 +62,7 @@ export function HelperMonthGrid({
         getDayDecoration={getDayDecoration}
         onDayPress={(date) => editor.openSheet({ helperId: helper.id, date })}
       />
-      <Legend renderSymbol={(status) => <StatusIcon status={status} />} />
+      <StatusLegend renderSymbol={(status) => <StatusIcon status={status} />} />
       {editor.sheet}
     </View>
   );

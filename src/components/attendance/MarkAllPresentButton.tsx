@@ -26,18 +26,18 @@ export function MarkAllPresentButton({ roster, summary }: MarkAllPresentButtonPr
 
   async function handlePress(): Promise<void> {
     const helperIds = roster.helpers.map((helper) => helper.id);
-    const marking = await markAllPresent(runtime, { helperIds, date: roster.calendarDay.date });
-    if (!marking.ok) return showError(marking.error);
-    showUndoToast(describeMarkedHelpers(marking.value, roster.helpers), marking.value.changes);
+    const result = await markAllPresent(runtime, { helperIds, date: roster.calendarDay.date });
+    if (!result.ok) return showError(result.error);
+    showUndoToast(describeMarkedHelpers(result.value, roster.helpers), result.value.changes);
   }
 
-  if (summary.markableCount === 0) return <NothingToMark summary={summary} />;
+  if (summary.markableCount === 0) return <CompletionMessage summary={summary} />;
   return (
     <Button label="Mark all present" icon="checkmark-done" variant="dashed" onPress={handlePress} />
   );
 }
 
-function NothingToMark({ summary }: { summary: RosterSummary }): ReactElement {
+function CompletionMessage({ summary }: { summary: RosterSummary }): ReactElement {
   const { colors } = useTheme();
   const { employedCount, statusCounts } = summary;
   const isComplete = statusCounts.unmarked === 0 && employedCount > statusCounts.weeklyOff;

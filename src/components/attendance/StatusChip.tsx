@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { STATUS_PRESENTATIONS } from '../../constants/dayStatuses';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../constants/tokens';
@@ -12,7 +12,8 @@ import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 
 interface StatusChipProps {
-  helperName: string;
+  /** Precedes the status in the accessibility label, such as the helper's name. */
+  labelPrefix: string;
   status: DisplayStatus;
   isClosed: boolean;
   onPress: () => void;
@@ -20,7 +21,7 @@ interface StatusChipProps {
 }
 
 export function StatusChip({
-  helperName,
+  labelPrefix,
   status,
   isClosed,
   onPress,
@@ -28,21 +29,13 @@ export function StatusChip({
 }: StatusChipProps): ReactElement {
   const { colors } = useTheme();
   const { label, icon, tone } = STATUS_PRESENTATIONS[status];
-  const toneStyle =
+  const toneStyle: ViewStyle =
     tone === 'muted'
-      ? ({
-          borderStyle: 'dashed',
-          borderColor: colors.outline,
-          backgroundColor: colors.surface,
-        } as const)
-      : ({
-          borderStyle: 'solid',
-          borderColor: colors[tone],
-          backgroundColor: colors.tints[tone],
-        } as const);
+      ? { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.surface }
+      : { borderStyle: 'solid', borderColor: colors[tone], backgroundColor: colors.tints[tone] };
   return (
     <Pressable
-      accessibilityLabel={joinLabels([`${helperName}: ${label}`, isClosed && 'pay closed'])}
+      accessibilityLabel={joinLabels([`${labelPrefix}: ${label}`, isClosed && 'pay closed'])}
       accessibilityHint="Changes to the next status"
       onPress={onPress}
       onLongPress={onLongPress}

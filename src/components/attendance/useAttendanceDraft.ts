@@ -47,9 +47,9 @@ export function useAttendanceDraft({ helperId, date }: HelperDay): AttendanceDra
       });
       if (!noteResult.ok) return noteResult;
     }
-    const marking = await markDateRange(runtime, { helperId, range, status });
-    if (!marking.ok) return marking;
-    showUndoToast(describeMarkedDays(marking.value, status), marking.value.changes);
+    const rangeResult = await markDateRange(runtime, { helperId, range, status });
+    if (!rangeResult.ok) return rangeResult;
+    showUndoToast(describeMarkedDays(rangeResult.value, status), rangeResult.value.changes);
     return SUCCESS;
   }
 

@@ -19,7 +19,7 @@ export interface AttendanceEditor {
   sheet: ReactElement | null;
 }
 
-/** The one way in which a screen changes a day. A locked day prompts to unlock it first. */
+/** The entry point for every single-day attendance edit. A locked day prompts to unlock it first. */
 export function useAttendanceEditor(): AttendanceEditor {
   const runtime = useRuntime();
   const promptUnlock = useUnlockPrompt();

@@ -9,8 +9,8 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { moveReturnDate, moveStartDate } from '../../state/commands/helpers';
 
 /**
- * Returns a function that explains why an attendance edit was refused and, where possible, offers
- * to remove the cause. It resolves to true when the edit should be tried again.
+ * Returns a function that shows the `error` of an attendance edit and, where possible, offers to
+ * remove its cause. It resolves to true when the edit should be retried.
  */
 export function useUnlockPrompt(): (error: AppError) => Promise<boolean> {
   const runtime = useRuntime();

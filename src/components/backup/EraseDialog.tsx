@@ -28,10 +28,10 @@ export function EraseDialog({ isDataReadable, onClose }: EraseDialogProps): Reac
   const isConfirmed = typedText.trim().toUpperCase() === CONFIRMATION_WORD;
 
   async function handleErase(): Promise<void> {
-    const erased = await runWithProgress('Erasing your data…', () => eraseAllData(runtime));
-    if (!erased.ok) return;
+    const result = await runWithProgress('Erasing your data…', () => eraseAllData(runtime));
+    if (!result.ok) return;
     onClose();
-    showToast(runtime, erased.value.areCopiesDeleted ? ERASED_TOAST : REMAINING_COPIES_TOAST);
+    showToast(runtime, result.value.areCopiesDeleted ? ERASED_TOAST : REMAINING_COPIES_TOAST);
   }
 
   if (progressDialog) return progressDialog;

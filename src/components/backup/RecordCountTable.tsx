@@ -13,7 +13,7 @@ interface CountColumn {
   counts: RecordCounts;
 }
 
-const ROWS: { key: keyof RecordCounts; label: string }[] = [
+const TABLE_ROWS: { key: keyof RecordCounts; label: string }[] = [
   { key: 'helpers', label: 'Helpers' },
   { key: 'attendanceEntries', label: 'Marked days' },
   { key: 'adjustments', label: 'Adjustments' },
@@ -25,9 +25,13 @@ export function RecordCountTable({ columns }: { columns: CountColumn[] }): React
   return (
     <SummaryPanel gap={SPACING.xs}>
       <View aria-hidden>
-        <Cells values={columns.map(({ title }) => title)} variant="footnoteStrong" color="muted" />
+        <TableCells
+          values={columns.map(({ title }) => title)}
+          variant="footnoteStrong"
+          color="muted"
+        />
       </View>
-      {ROWS.map(({ key, label }) => {
+      {TABLE_ROWS.map(({ key, label }) => {
         const countsText = joinLabels(
           columns.map(({ title, counts }) => `${title} ${counts[key]}`),
         );
@@ -39,7 +43,7 @@ export function RecordCountTable({ columns }: { columns: CountColumn[] }): React
             style={styles.row}
           >
             <Text variant="bodySmall">{label}</Text>
-            <Cells values={columns.map(({ counts }) => counts[key])} variant="label" />
+            <TableCells values={columns.map(({ counts }) => counts[key])} variant="label" />
           </View>
         );
       })}
@@ -47,7 +51,7 @@ export function RecordCountTable({ columns }: { columns: CountColumn[] }): React
   );
 }
 
-function Cells({
+function TableCells({
   values,
   ...textProps
 }: TextProps & { values: (string | number)[] }): ReactElement {

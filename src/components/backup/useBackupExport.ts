@@ -18,11 +18,11 @@ export function useBackupExport(): ExportFlow {
   const { runWithProgress, progressDialog } = useProgressDialog();
 
   async function startExport(): Promise<void> {
-    const shared = await runWithProgress('Preparing your backup…', (onProgress) =>
+    const result = await runWithProgress('Preparing your backup…', (onProgress) =>
       exportBackup(runtime, onProgress),
     );
-    if (!shared.ok) {
-      return showMessage({ title: "Couldn't export", message: getErrorMessage(shared.error) });
+    if (!result.ok) {
+      return showMessage({ title: "Couldn't export", message: getErrorMessage(result.error) });
     }
 
     const isSaved = await requestConfirmation({
@@ -31,7 +31,7 @@ export function useBackupExport(): ExportFlow {
       confirmLabel: "Yes, it's saved",
       cancelLabel: 'Not yet',
     });
-    if (isSaved) await confirmExport(runtime, shared.value);
+    if (isSaved) await confirmExport(runtime, result.value);
   }
 
   return { startExport, exportDialogs: progressDialog };

@@ -28,24 +28,24 @@ export function useBackupImport(): ImportFlow {
   }
 
   async function startImport(): Promise<void> {
-    const picked = await runtime.services.filePicker.pickFile();
-    if (!picked.ok) return showFileError(picked.error);
-    const file = picked.value;
+    const fileResult = await runtime.services.filePicker.pickFile();
+    if (!fileResult.ok) return showFileError(fileResult.error);
+    const file = fileResult.value;
     if (!file) return;
 
-    const newPreview = await runWithProgress('Checking the file…', () =>
+    const previewResult = await runWithProgress('Checking the file…', () =>
       previewImport(runtime, file),
     );
-    if (!newPreview.ok) return showFileError(newPreview.error);
-    setPreview(newPreview.value);
+    if (!previewResult.ok) return showFileError(previewResult.error);
+    setPreview(previewResult.value);
   }
 
   async function confirmImport(backup: Backup): Promise<void> {
     setPreview(null);
-    const imported = await runWithProgress('Importing your backup…', (onProgress) =>
+    const result = await runWithProgress('Importing your backup…', (onProgress) =>
       importBackup(runtime, backup, onProgress),
     );
-    if (imported.ok) showToast(runtime, { message: 'Backup imported.', tone: 'info' });
+    if (result.ok) showToast(runtime, { message: 'Backup imported.', tone: 'info' });
   }
 
   const importDialogs = (

@@ -22,17 +22,17 @@ export function useReadableDataExport(): ExportFlow {
   }
 
   async function startExport(): Promise<void> {
-    const data = await runWithProgress('Reading your data…', () => readRecoverableData(runtime));
-    if (!data.ok) return showExportError(data.error);
-    setRecoverableData(data.value);
+    const result = await runWithProgress('Reading your data…', () => readRecoverableData(runtime));
+    if (!result.ok) return showExportError(result.error);
+    setRecoverableData(result.value);
   }
 
   async function shareData({ dataset }: RecoverableDataset): Promise<void> {
     setRecoverableData(null);
-    const shared = await runWithProgress('Preparing the file…', () =>
+    const result = await runWithProgress('Preparing the file…', () =>
       exportReadableData(runtime, dataset),
     );
-    if (!shared.ok) await showExportError(shared.error);
+    if (!result.ok) await showExportError(result.error);
   }
 
   const exportDialogs = (

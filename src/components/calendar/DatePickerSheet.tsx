@@ -51,6 +51,6 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
-  // A constant height keeps the arrows still between months of five and six weeks.
+  // A constant height prevents a layout shift between months of five and six weeks.
   grid: { minHeight: MAX_MONTH_GRID_HEIGHT, marginHorizontal: -SPACING.sm },
 });

@@ -28,13 +28,12 @@ export function MonthPickerSheet({
   const [lastYear, setLastYear] = useState(selectedYear);
   const firstYear = lastYear - YEARS_PER_PAGE + 1;
 
-  const yearOptions = Array.from({ length: YEARS_PER_PAGE }, (_, index) => firstYear + index).map(
-    (year) => ({
-      value: year,
-      label: String(year),
-      disabled: !isWithinLimits(String(year), limits),
-    }),
-  );
+  const years = Array.from({ length: YEARS_PER_PAGE }, (_, index) => firstYear + index);
+  const yearOptions = years.map((year) => ({
+    value: year,
+    label: String(year),
+    disabled: !isWithinLimits(String(year), limits),
+  }));
   const monthOptions = listMonths({
     startDate: `${selectedYear}-01-01`,
     endDate: `${selectedYear}-12-31`,

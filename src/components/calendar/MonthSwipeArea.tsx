@@ -18,7 +18,7 @@ interface MonthSwipeAreaProps extends DateLimits {
 
 const ACTIVATION_DISTANCE = 16;
 const SWIPE_DISTANCE = 48;
-/** The share of the finger's movement that the content follows. */
+/** The ratio of the content's offset to the gesture's `translationX`. */
 const DRAG_RATIO = 0.15;
 
 /** Changes the month on a horizontal swipe, and leaves vertical movement to scroll views. */

@@ -29,6 +29,8 @@ export function RoundingSheet({
   onClose,
 }: RoundingSheetProps): ReactElement {
   const formatMoney = useMoneyFormatter();
+  const exponent = getCurrencyExponent(currency);
+  const explanation = `${currency} has ${exponent === 0 ? 'no' : exponent} decimals. Changing back won't undo the rounding.`;
   const hiddenRowCount = roundedAmounts.length - MAX_ROW_COUNT;
   return (
     <BottomSheet
@@ -41,10 +43,9 @@ export function RoundingSheet({
         </>
       }
     >
-      <Text
-        variant="bodySmall"
-        color="muted"
-      >{`${currency} has ${getCurrencyExponent(currency) || 'no'} decimals. Changing back won't undo the rounding.`}</Text>
+      <Text variant="bodySmall" color="muted">
+        {explanation}
+      </Text>
       {roundedAmounts
         .slice(0, MAX_ROW_COUNT)
         .map(({ helperName, amountKind, amount, newAmount }, index) => (

@@ -15,7 +15,7 @@ interface CurrencyPicker {
   pickerOverlays: ReactElement;
 }
 
-/** Lets the user choose the app's currency, and asks first when the change rounds an amount. */
+/** Changes `settings.currency`, after a confirmation when the change rounds an amount. */
 export function useCurrencyPicker(): CurrencyPicker {
   const runtime = useRuntime();
   const selectedCode = useAppData((data) => data.settings.currency);
@@ -26,20 +26,20 @@ export function useCurrencyPicker(): CurrencyPicker {
 
   async function applyCurrency(currency: string): Promise<void> {
     setPendingChange(null);
-    const changed = await runWithProgress('Changing the currency…', (onProgress) =>
+    const result = await runWithProgress('Changing the currency…', (onProgress) =>
       changeCurrency(runtime, currency, onProgress),
     );
-    if (!changed.ok) showError(changed.error);
+    if (!result.ok) showError(result.error);
   }
 
   async function selectCurrency(currency: string): Promise<void> {
     setIsPickerOpen(false);
     if (currency === selectedCode) return;
 
-    const roundedAmounts = await listRoundedAmounts(runtime, currency);
-    if (!roundedAmounts.ok) return showError(roundedAmounts.error);
-    if (roundedAmounts.value.length === 0) return applyCurrency(currency);
-    setPendingChange({ currency, roundedAmounts: roundedAmounts.value });
+    const result = await listRoundedAmounts(runtime, currency);
+    if (!result.ok) return showError(result.error);
+    if (result.value.length === 0) return applyCurrency(currency);
+    setPendingChange({ currency, roundedAmounts: result.value });
   }
 
   const pickerOverlays = (

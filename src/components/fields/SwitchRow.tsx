@@ -16,13 +16,13 @@ interface SwitchRowProps {
 
 const THUMB_SIZE = 20;
 const THUMB_INSET = 5;
-const THUMB_TRAVEL = 22;
+const CHECKED_THUMB_OFFSET = 22;
 
 export function SwitchRow({ label, caption, value, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATION_MS.short }) },
+      { translateX: withTiming(value ? CHECKED_THUMB_OFFSET : 0, { duration: DURATION_MS.short }) },
     ],
   }));
   return (
@@ -53,7 +53,7 @@ const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   labels: { flexGrow: 1, flexShrink: 1 },
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * THUMB_INSET,
+    width: THUMB_SIZE + CHECKED_THUMB_OFFSET + 2 * THUMB_INSET,
     padding: THUMB_INSET,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.outline,

@@ -14,7 +14,7 @@ interface BottomSheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** When true, the sheet asks before the user dismisses it. */
+  /** When true, dismissing the sheet requires a confirmation. */
   hasUnsavedChanges?: boolean;
   /** `content` fits, pads and scrolls `children`. `list` gives a FlashList a tall, unpadded box. */
   layout?: 'content' | 'list';

@@ -24,7 +24,7 @@ interface DialogProps {
 const MAX_WIDTH = 400;
 const ENTERING_ANIMATION = FadeIn.duration(DURATION_MS.short);
 
-/** Open while it is mounted. For a question without fields, use `useDialogs`. */
+/** Open while it is mounted. For a confirmation without fields, use `useDialogs`. */
 export function Dialog({ title, message, onClose, actions, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const size = useDialogSize();

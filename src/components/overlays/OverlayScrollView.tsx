@@ -9,7 +9,7 @@ import {
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { FOCUSED_FIELD_CLEARANCE, SPACING } from '../../constants/tokens';
+import { FOCUSED_FIELD_OFFSET, SPACING } from '../../constants/tokens';
 
 /**
  * The body of a sheet or dialog. The keyboard shrinks its viewport instead of covering it, which
@@ -26,9 +26,10 @@ export function OverlayScrollView({ children }: { children: ReactNode }): ReactE
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const offset = top + height + FOCUSED_FIELD_CLEARANCE - viewportHeight;
-        if (offset > 0)
+        const offset = top + height + FOCUSED_FIELD_OFFSET - viewportHeight;
+        if (offset > 0) {
           scrollViewRef.current?.scrollTo({ y: Math.min(offset, top), animated: false });
+        }
       },
     );
   }, [isKeyboardVisible, viewportHeight]);

@@ -55,7 +55,7 @@ export function SheetFrame({ header, children, onDismiss }: SheetFrameProps): Re
     },
     onDeactivate: (event) => {
       'worklet';
-      // The sheet slides back in every case, because `onDismiss` can ask first and be refused.
+      // `offsetY` always resets, because the user can cancel the confirmation of `onDismiss`.
       offsetY.set(withTiming(0, SLIDE_TIMING));
       const isDismissal =
         event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;

@@ -5,7 +5,7 @@ import type { ChoiceRequest, RequestChoice } from '../../hooks/useDialogs';
 export interface PendingChoice {
   request: ChoiceRequest<unknown>;
   /** `choiceIndex` is null for a cancellation. */
-  onAnswer: (choiceIndex: number | null) => void;
+  onSelect: (choiceIndex: number | null) => void;
 }
 
 interface PendingChoiceState {
@@ -13,7 +13,7 @@ interface PendingChoiceState {
   requestChoice: RequestChoice;
 }
 
-/** Holds one request at a time. A new request cancels an unanswered one, so a double tap asks once. */
+/** A new request resolves the pending one to null, so a double tap shows one dialog. */
 export function usePendingChoice(): PendingChoiceState {
   const [pendingChoice, setPendingChoice] = useState<PendingChoice | null>(null);
   const cancelPreviousRef = useRef<() => void>(null);
@@ -21,12 +21,12 @@ export function usePendingChoice(): PendingChoiceState {
   const requestChoice = useCallback(<Value>(request: ChoiceRequest<Value>) => {
     cancelPreviousRef.current?.();
     return new Promise<Value | null>((resolve) => {
-      function handleAnswer(choiceIndex: number | null): void {
+      function handleSelect(choiceIndex: number | null): void {
         setPendingChoice(null);
         resolve(choiceIndex === null ? null : (request.choices[choiceIndex]?.value ?? null));
       }
       cancelPreviousRef.current = () => resolve(null);
-      setPendingChoice({ request, onAnswer: handleAnswer });
+      setPendingChoice({ request, onSelect: handleSelect });
     });
   }, []);
 

@@ -18,12 +18,14 @@ function describePayment(
   formatMoney: MoneyFormatter,
 ): string {
   if (dueAmount === 0) return 'Nothing to pay';
-  if (!payment || payment.amount > dueAmount)
+  if (!payment || payment.amount > dueAmount) {
     return `Enter how much of ${formatMoney(dueAmount)} you paid`;
+  }
   const remainderText = `${formatMoney(dueAmount - payment.amount)} stays due`;
   if (payment.amount === 0) return remainderText;
   const methodText = ENGLISH_STRINGS.paymentMethods[payment.paymentMethod];
-  return `Records ${formatMoney(payment.amount)} as paid · ${payment.amount < dueAmount ? remainderText : methodText}`;
+  const detailText = payment.amount < dueAmount ? remainderText : methodText;
+  return `Records ${formatMoney(payment.amount)} as paid · ${detailText}`;
 }
 
 /** States the payment beside the close button, because its fields can be scrolled out of view. */

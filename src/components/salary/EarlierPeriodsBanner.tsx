@@ -5,9 +5,9 @@ import { formatDateRange } from '../../core/dates/formatDate';
 import { getPeriodRange } from '../../core/dates/ranges';
 import type { OpenReportItem } from '../../core/reports/calculateReport';
 import type { HelperPeriods } from '../../core/reports/reportPeriods';
-import { useEarlierOpenPeriods } from '../../hooks/useEarlierOpenPeriods';
 import { Banner } from '../Banner';
 import { TextButton } from '../TextButton';
+import { useEarlierOpenPeriods } from './useEarlierOpenPeriods';
 
 function listFirstPeriods(items: readonly OpenReportItem[]): HelperPeriods[] {
   return items
@@ -16,7 +16,7 @@ function listFirstPeriods(items: readonly OpenReportItem[]): HelperPeriods[] {
 }
 
 /**
- * Points out the open periods with attendance that precede the ones about to be closed.
+ * Warns of the open periods with attendance that precede `items`.
  * `items` must be memoised, and each helper's must be adjacent and in date order.
  */
 export function EarlierPeriodsBanner({

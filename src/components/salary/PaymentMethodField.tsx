@@ -9,11 +9,11 @@ interface PaymentMethodFieldProps {
   onChange: (paymentMethod: PaymentMethod) => void;
 }
 
-const OPTIONS = PAYMENT_METHODS.map((value) => ({
+const METHOD_OPTIONS = PAYMENT_METHODS.map((value) => ({
   value,
   label: ENGLISH_STRINGS.paymentMethods[value],
 }));
 
 export function PaymentMethodField({ value, onChange }: PaymentMethodFieldProps): ReactElement {
-  return <SelectField label="Paid by" options={OPTIONS} value={value} onChange={onChange} />;
+  return <SelectField label="Paid by" options={METHOD_OPTIONS} value={value} onChange={onChange} />;
 }

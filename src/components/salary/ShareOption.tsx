@@ -14,7 +14,7 @@ interface ShareOptionProps {
   onSuccess: () => void;
 }
 
-/** One format to share in. A failure shows the error toast and leaves the option on screen. */
+/** A button for one share format. A failure shows the error toast and leaves the option on screen. */
 export function ShareOption({
   icon,
   title,

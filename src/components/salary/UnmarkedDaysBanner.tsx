@@ -18,16 +18,16 @@ export function UnmarkedDaysBanner({ items }: { items: readonly OpenReportItem[]
   const runtime = useRuntime();
   const showUndoToast = useUndoToast();
   const { showError } = useErrorMessages();
-  // A copy from when the sheet opened, so that a row stays in place while its status is cycled.
+  // A snapshot of `days`, so that a row stays in the sheet while its status is cycled.
   const [reviewedDays, setReviewedDays] = useState<UnmarkedDay[] | null>(null);
   const days = listUnmarkedDays(items);
 
-  async function markAllPresent(): Promise<void> {
+  async function markRemainingDays(): Promise<void> {
     const helperDays = days.map(({ helper, date }) => ({ helperId: helper.id, date }));
-    const marking = await markDaysPresent(runtime, helperDays);
-    if (!marking.ok) return showError(marking.error);
+    const result = await markDaysPresent(runtime, helperDays);
+    if (!result.ok) return showError(result.error);
     setReviewedDays(null);
-    showUndoToast(describeMarkedDays(marking.value, 'present'), marking.value.changes);
+    showUndoToast(describeMarkedDays(result.value, 'present'), result.value.changes);
   }
 
   return (
@@ -43,14 +43,14 @@ export function UnmarkedDaysBanner({ items }: { items: readonly OpenReportItem[]
             accessibilityLabel="Review unmarked days"
             onPress={() => setReviewedDays(days)}
           />
-          <TextButton label="Mark all present" onPress={markAllPresent} />
+          <TextButton label="Mark all present" onPress={markRemainingDays} />
         </Banner>
       ) : null}
       {reviewedDays ? (
         <UnmarkedDaysSheet
           days={reviewedDays}
           remainingDayCount={days.length}
-          onMarkRemainingDays={markAllPresent}
+          onMarkRemainingDays={markRemainingDays}
           onClose={() => setReviewedDays(null)}
         />
       ) : null}

@@ -75,7 +75,7 @@ function DayRow({
         </Text>
       </View>
       <StatusChip
-        helperName={`${helper.name}, ${dateText}`}
+        labelPrefix={`${helper.name}, ${dateText}`}
         status={status}
         isClosed={false}
         onPress={() => editor.cycleStatus(helperDay)}

@@ -24,7 +24,7 @@ const SUNDAY_PREMIUM_FIELDS = {
 } as const;
 const DEFAULT_SUNDAY_MULTIPLIER = 1.5;
 
-export type HelperTextFieldName =
+type HelperTextFieldName =
   | 'name'
   | 'category'
   | 'location'

@@ -17,7 +17,7 @@ import { useAmountInput } from '../../hooks/useAmountInput';
 import { usePeriodContext } from '../../hooks/useAppData';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
-import { useOpenPeriod } from '../../hooks/useReport';
+import { useOpenItem } from '../../hooks/useReport';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { LoadState } from '../../hooks/useStoredData';
 import type { RootStackParamList } from '../../navigation/routes';
@@ -56,12 +56,12 @@ export function useCloseForm({ helper, ledger, params }: CloseFormOptions): Clos
   const [choices, setChoices] = useState<RecoveryChoices>({
     includedAdvanceIds: params.includedAdvanceIds,
   });
-  const openPeriod = useOpenPeriod(helper, period, choices);
+  const openItem = useOpenItem(helper, period, choices);
 
   // The new record is in the store before this screen is left, and would show as an overlap.
   const [submittedItem, setSubmittedItem] = useState<OpenReportItem | null>(null);
   const periodError = submittedItem ? null : findPeriodError(helper, ledger, period, periodContext);
-  const item = periodError ? null : (submittedItem ?? openPeriod.value);
+  const item = periodError ? null : (submittedItem ?? openItem.value);
 
   const defaultValues: PaymentFormValues = {
     mode: 'full',
@@ -104,9 +104,9 @@ export function useCloseForm({ helper, ledger, params }: CloseFormOptions): Clos
       period: getPeriodRange(item.breakdown),
       payment,
     };
-    const record = await closePeriod(runtime, request);
-    if (record.ok) handleSuccess(record.value);
-    else handleFailure(record.error);
+    const result = await closePeriod(runtime, request);
+    if (result.ok) handleSuccess(result.value);
+    else handleFailure(result.error);
   }
 
   return {
@@ -116,7 +116,7 @@ export function useCloseForm({ helper, ledger, params }: CloseFormOptions): Clos
     choices,
     setChoices,
     item,
-    loadState: openPeriod,
+    loadState: openItem,
     paymentControl: control,
     submitForm: handleSubmit(closeItem),
   };

@@ -5,8 +5,8 @@ import { EraseCard } from '../../components/backup/EraseCard';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useRuntime } from '../../hooks/useRuntime';
-import { FailureNotice } from './components/FailureNotice';
 import { RecoveryActions } from './components/RecoveryActions';
+import { StartupErrorState } from './components/StartupErrorState';
 
 /** Replaces the navigator while the stored data is unreadable or from a newer version. */
 export function RecoveryScreen(): ReactElement {
@@ -14,7 +14,7 @@ export function RecoveryScreen(): ReactElement {
   return (
     <Screen>
       <ScreenScrollView>
-        {error ? <FailureNotice error={error} /> : null}
+        {error ? <StartupErrorState error={error} /> : null}
         <RecoveryActions />
         <EraseCard isDataReadable={false} />
       </ScreenScrollView>

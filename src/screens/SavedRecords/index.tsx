@@ -5,9 +5,9 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { describeHelpers } from '../../core/payslip/coverage';
 import { useFilteredHelpers } from '../../hooks/useFilteredHelpers';
-import { useSavedRecords } from '../../hooks/useSavedRecords';
 import type { RootStackScreenProps } from '../../navigation/routes';
 import { SavedRecordList } from './components/SavedRecordList';
+import { useSavedRecords } from './useSavedRecords';
 
 export function SavedRecordsScreen({ route }: RootStackScreenProps<'SavedRecords'>): ReactElement {
   const helpers = useFilteredHelpers(route.params.helperId);

@@ -8,10 +8,10 @@ import { EmptyState } from '../../../components/EmptyState';
 import type { HelperLedger } from '../../../components/HelperLedgerLoader';
 import { SPACING } from '../../../constants/tokens';
 import { listAdjustmentsOpenFirst } from '../../../core/ledger/ledgerLists';
-import { useBottomClearance } from '../../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 
 export function AdjustmentList({ helper, ledger }: HelperLedger): ReactElement {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const editor = useAdjustmentEditor(helper, ledger);
   const adjustments = useMemo(() => listAdjustmentsOpenFirst(ledger), [ledger]);
   return (

@@ -13,13 +13,13 @@ export function FailureBanners({ failures }: Pick<CloseOutcome, 'failures'>): Re
   const { getErrorMessage } = useErrorMessages();
   const helpersById = useAppData((data) => indexHelpers(data.helpers));
   const failuresByMessage = groupBy(failures, (failure) => getErrorMessage(failure.error));
-  return Array.from(failuresByMessage, ([message, sameFailures]) => {
-    const names = sameFailures.flatMap(({ helperId }) => helpersById.get(helperId)?.name ?? []);
+  return Array.from(failuresByMessage, ([message, groupedFailures]) => {
+    const names = groupedFailures.flatMap(({ helperId }) => helpersById.get(helperId)?.name ?? []);
     return (
       <Banner
         key={message}
         tone="danger"
-        title={`${formatCount(sameFailures.length, 'helper')} not closed`}
+        title={`${formatCount(groupedFailures.length, 'helper')} not closed`}
         message={`${message}\n\n${names.join(', ')}`}
       />
     );

@@ -6,8 +6,8 @@ import { SegmentedControl } from '../../../components/fields/SegmentedControl';
 import { HeroCard } from '../../../components/HeroCard';
 import { LabelValueRow } from '../../../components/LabelValueRow';
 import type { Option } from '../../../components/option';
-import { BatchPaymentFields } from '../../../components/salary/BatchPaymentFields';
 import { EarlierPeriodsBanner } from '../../../components/salary/EarlierPeriodsBanner';
+import { PaymentDetailsFields } from '../../../components/salary/PaymentDetailsFields';
 import { UnmarkedDaysBanner } from '../../../components/salary/UnmarkedDaysBanner';
 import { SPACING } from '../../../constants/tokens';
 import { sumBy } from '../../../core/collections';
@@ -65,7 +65,7 @@ export function ReviewHeader({
           onChange={(paymentTiming) => onChange({ paymentTiming })}
         />
         {choices.paymentTiming === 'now' ? (
-          <BatchPaymentFields
+          <PaymentDetailsFields
             value={choices.payment}
             onChange={(payment) => onChange({ payment })}
           />

@@ -33,7 +33,7 @@ function describePeriods(items: readonly OpenReportItem[]): string {
   );
 }
 
-function describeUnmarkedDays(items: readonly OpenReportItem[]): string | null {
+function formatUnmarkedDayCount(items: readonly OpenReportItem[]): string | null {
   const dayCount = sumBy(items, (item) => item.breakdown.dayCounts.unmarked);
   return dayCount > 0 ? formatCount(dayCount, 'unmarked day') : null;
 }
@@ -51,7 +51,7 @@ export function SelectionCheckbox({
   const isHelperRow = row.type === 'helper';
   const amountText = formatNetTotal(isMixed ? selectedItems : row.items, locale);
   const caption = isHelperRow ? describePeriods(row.items) : null;
-  const warning = isHelperRow ? describeUnmarkedDays(row.items) : null;
+  const warning = isHelperRow ? formatUnmarkedDayCount(row.items) : null;
   const textColor = selectedItems.length > 0 ? 'text' : 'muted';
 
   function toggleSelection(): void {

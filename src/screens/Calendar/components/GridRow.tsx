@@ -25,8 +25,8 @@ interface GridRowProps {
   onPress: () => void;
 }
 
-const VISIBLE_COUNTS = ['present', 'absent', 'leave'] as const;
-const ANNOUNCED_COUNTS = [...ATTENDANCE_STATUSES, 'unmarked'] as const;
+const VISIBLE_STATUSES = ['present', 'absent', 'leave'] as const;
+const ANNOUNCED_STATUSES = [...ATTENDANCE_STATUSES, 'unmarked'] as const;
 
 export function GridRow({ helper, month, attendanceDays, onPress }: GridRowProps): ReactElement {
   const currentDate = useCurrentDate();
@@ -35,7 +35,7 @@ export function GridRow({ helper, month, attendanceDays, onPress }: GridRowProps
     ? elapsedDays.map((day) => getDisplayStatus(helper, day, attendanceDays.get(day.date)))
     : [];
   const counts = countStatuses(statuses);
-  const countLabels = ANNOUNCED_COUNTS.filter((status) => counts[status] > 0).map(
+  const countLabels = ANNOUNCED_STATUSES.filter((status) => counts[status] > 0).map(
     (status) => `${STATUS_PRESENTATIONS[status].label}: ${counts[status]}`,
   );
 
@@ -50,7 +50,7 @@ export function GridRow({ helper, month, attendanceDays, onPress }: GridRowProps
         <Text variant="label" numberOfLines={1} style={styles.name}>
           {helper.name}
         </Text>
-        {VISIBLE_COUNTS.map((status) => (
+        {VISIBLE_STATUSES.map((status) => (
           <View key={status} style={styles.count}>
             <StatusIcon status={status} />
             <Text

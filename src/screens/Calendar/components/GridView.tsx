@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Legend } from '../../../components/attendance/Legend';
+import { StatusLegend } from '../../../components/attendance/StatusLegend';
 import { MonthStepper } from '../../../components/calendar/MonthStepper';
 import { MonthSwipeArea } from '../../../components/calendar/MonthSwipeArea';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,7 +10,7 @@ import { LoadErrorBanner } from '../../../components/LoadErrorBanner';
 import { SPACING } from '../../../constants/tokens';
 import { getMonthRange } from '../../../core/dates/calendar';
 import { useCurrentDate } from '../../../hooks/useAppData';
-import { useBottomClearance } from '../../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { useAttendanceDays } from '../../../hooks/useStoredData';
 import type { CalendarViewProps } from './calendarViewProps';
 import { GridAxis } from './GridAxis';
@@ -21,7 +21,7 @@ import { StatusMark } from './StatusMark';
 /** A row for each helper and a column for each day. The whole month fits the screen's width. */
 export function GridView({ helpers, month, onMonthChange }: CalendarViewProps): ReactElement {
   const currentDate = useCurrentDate();
-  const bottomClearance = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const attendanceDays = useAttendanceDays(getMonthRange(month));
   const [openedHelperId, setOpenedHelperId] = useState<string | null>(null);
 
@@ -30,7 +30,7 @@ export function GridView({ helpers, month, onMonthChange }: CalendarViewProps): 
       <View style={styles.header}>
         <LoadErrorBanner loadState={attendanceDays} />
         <MonthStepper month={month} onChange={onMonthChange} maxDate={currentDate} />
-        <Legend renderSymbol={(status) => <StatusMark status={status} />} />
+        <StatusLegend renderSymbol={(status) => <StatusMark status={status} />} />
         <GridAxis month={month} />
       </View>
       <MonthSwipeArea
@@ -58,7 +58,7 @@ export function GridView({ helpers, month, onMonthChange }: CalendarViewProps): 
             />
           }
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: bottomClearance }}
+          contentContainerStyle={{ paddingBottom }}
         />
       </MonthSwipeArea>
       {openedHelperId ? (

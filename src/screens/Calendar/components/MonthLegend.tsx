@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Legend } from '../../../components/attendance/Legend';
 import { StatusIcon } from '../../../components/attendance/StatusIcon';
+import { StatusLegend } from '../../../components/attendance/StatusLegend';
 import type { AttendanceDay } from '../../../core/attendance/attendanceDay';
 import { findSharedStatus } from '../../../core/attendance/roster';
 import type { Helper } from '../../../core/schema';
@@ -23,7 +23,7 @@ export function MonthLegend({ helpers, attendanceDays }: MonthLegendProps): Reac
   const sharedStatuses = new Set(attendanceDays.map((day) => findSharedStatus(helpers, day)));
   const iconStatuses = ICON_STATUSES.filter((status) => sharedStatuses.has(status));
   return (
-    <Legend
+    <StatusLegend
       statuses={['present', 'halfDay', ...iconStatuses]}
       renderSymbol={(status) =>
         status === 'present' || status === 'halfDay' ? (

@@ -13,11 +13,12 @@ const SQUARE = { width: MARK_WIDTH, height: MARK_WIDTH };
 
 /** A grid column is too narrow for an icon, so each status has its own shape and colour. */
 export function StatusMark({ status }: { status: DisplayStatus }): ReactElement {
-  return <View style={useStyles()[status]} />;
+  const styles = useStyles();
+  return <View style={styles[status]} />;
 }
 
 const useStyles = createStyleHook((colors) => ({
-  // Pale, so that the exceptions stand out in a mostly present month.
+  // Translucent, so that the other statuses have more contrast in a mostly present month.
   present: { ...BAR, backgroundColor: applyAlpha(colors.success, 'medium') },
   halfDay: {
     ...BAR,

@@ -4,7 +4,7 @@ import { AdjustmentFormSheet } from '../../../components/adjustments/AdjustmentF
 import { Button } from '../../../components/Button';
 import type { OpenReportItem } from '../../../core/reports/calculateReport';
 
-/** The new adjustment is dated on the period's last day, so that this close takes it. */
+/** The new adjustment is dated `breakdown.periodEnd`, so that this close applies it. */
 export function AddAdjustmentButton({
   item: { helper, breakdown },
 }: {

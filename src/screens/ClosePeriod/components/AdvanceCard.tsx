@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { KIND_PRESENTATIONS } from '../../../components/adjustments/adjustmentPresentation';
+import { ADJUSTMENT_PRESENTATIONS } from '../../../components/adjustments/adjustmentPresentation';
 import { DatedCard } from '../../../components/DatedCard';
 import { Divider } from '../../../components/Divider';
 import { FieldMessage } from '../../../components/fields/Field';
@@ -23,7 +23,7 @@ export function AdvanceCard({
   errorMessage,
   children,
 }: AdvanceCardProps): ReactElement {
-  const { label, tone } = KIND_PRESENTATIONS.advance;
+  const { label, tone } = ADJUSTMENT_PRESENTATIONS.advance;
   return (
     <DatedCard
       date={advance.date}

@@ -19,12 +19,11 @@ interface CloseFooterProps {
 export function CloseFooter({ item, paymentControl, onSubmit }: CloseFooterProps): ReactElement {
   const { amountTextSchema } = useAmountInput();
   const isDelayed = useDoubleTapDelay();
-  const [isSharing, setIsSharing] = useState(false);
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const { dueAmount } = item.paymentStatus;
   const paymentValues = useWatch({ control: paymentControl });
-  const payment = createPaymentFormSchema(amountTextSchema, dueAmount).safeParse(
-    paymentValues,
-  ).data;
+  const formSchema = createPaymentFormSchema(amountTextSchema, dueAmount);
+  const payment = formSchema.safeParse(paymentValues).data;
   return (
     <>
       <ClosePaymentCaption payment={payment} dueAmount={dueAmount} />
@@ -33,11 +32,13 @@ export function CloseFooter({ item, paymentControl, onSubmit }: CloseFooterProps
           label="Share"
           icon="share-outline"
           variant="secondary"
-          onPress={() => setIsSharing(true)}
+          onPress={() => setIsShareSheetOpen(true)}
         />
         <Button label="Close & save" disabled={isDelayed} onPress={onSubmit} />
       </ButtonRow>
-      {isSharing ? <ShareSheet sources={[item]} onClose={() => setIsSharing(false)} /> : null}
+      {isShareSheetOpen ? (
+        <ShareSheet sources={[item]} onClose={() => setIsShareSheetOpen(false)} />
+      ) : null}
     </>
   );
 }

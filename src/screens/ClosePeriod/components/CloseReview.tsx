@@ -5,8 +5,8 @@ import { SalaryBreakdownCard } from '../../../components/salary/SalaryBreakdownC
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { type CloseFormOptions, useCloseForm } from '../useCloseForm';
 import { AddAdjustmentButton } from './AddAdjustmentButton';
+import { CloseBanners } from './CloseBanners';
 import { CloseFooter } from './CloseFooter';
-import { CloseNotices } from './CloseNotices';
 import { NetPayCard } from './NetPayCard';
 import { PaymentSection } from './PaymentSection';
 import { PeriodCard } from './PeriodCard';
@@ -38,7 +38,7 @@ export function CloseReview(options: CloseFormOptions): ReactElement {
       {item ? (
         <>
           <NetPayCard item={item} />
-          <CloseNotices item={item} />
+          <CloseBanners item={item} />
           <SalaryBreakdownCard source={item} />
           <AddAdjustmentButton item={item} />
           <RecoverySection item={item} choices={form.choices} onChange={form.setChoices} />

@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { FormAmountField } from '../../../components/fields/FormAmountField';
 import { SegmentedControl } from '../../../components/fields/SegmentedControl';
 import type { Option } from '../../../components/option';
-import { BatchPaymentFields } from '../../../components/salary/BatchPaymentFields';
+import { PaymentDetailsFields } from '../../../components/salary/PaymentDetailsFields';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import type { PaymentFormControl, PaymentFormValues } from '../paymentForm';
@@ -40,7 +40,7 @@ export function PaymentSection({ control }: { control: PaymentFormControl }): Re
             Record the payment on the saved record once you have paid.
           </Text>
         ) : (
-          <BatchPaymentFields value={details} onChange={setDetails} />
+          <PaymentDetailsFields value={details} onChange={setDetails} />
         )}
       </Card>
     </>

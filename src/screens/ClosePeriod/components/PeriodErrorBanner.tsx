@@ -15,7 +15,7 @@ interface PeriodErrorBannerProps {
   onChange: (period: DateRange) => void;
 }
 
-/** Says why `period` cannot be closed, and offers its parts that can. */
+/** Shows `error`, and a button for each open part of `period`. */
 export function PeriodErrorBanner({
   helper,
   period,

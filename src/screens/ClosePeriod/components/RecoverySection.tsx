@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeState } from '../../../components/adjustments/adjustmentPresentation';
+import { describeAdjustmentState } from '../../../components/adjustments/adjustmentPresentation';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { TextButton } from '../../../components/TextButton';
 import type { OpenReportItem } from '../../../core/reports/calculateReport';
@@ -55,7 +55,7 @@ export function RecoverySection({
         <AdvanceCard
           key={advance.id}
           advance={advance}
-          caption={`${describeState(advance, formatMoney)} · Given after this period`}
+          caption={`${describeAdjustmentState(advance, formatMoney)} · Given after this period`}
         >
           <TextButton
             label="Recover now too"

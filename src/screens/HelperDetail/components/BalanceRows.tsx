@@ -82,7 +82,7 @@ function buildRows(
   return rows;
 }
 
-/** What is owed either way, apart from the current period's estimate. */
+/** The non-zero balances of `summary`, excluding the pay of `summary.currentItem`. */
 export function BalanceRows({ helper, summary }: BalanceRowsProps): ReactElement | null {
   const settings = useSettings();
   const formatMoney = useMoneyFormatter();

@@ -7,17 +7,17 @@ import type { MonthSummary } from '../../../core/attendance/monthSummary';
 import { formatDecimal } from '../../../core/money/formatMoney';
 import { useServices } from '../../../hooks/useRuntime';
 
-const MAIN_STATUSES = ['present', 'absent', 'leave'] as const;
+const PRIMARY_STATUSES = ['present', 'absent', 'leave'] as const;
 /** Shown only in a month that has them. */
-const OCCASIONAL_STATUSES = ['halfDay', 'holiday', 'unmarked'] as const;
+const SECONDARY_STATUSES = ['halfDay', 'holiday', 'unmarked'] as const;
 
 export function MonthCounts({ statusCounts, workedSundayCount }: MonthSummary): ReactElement {
   const { locale } = useServices();
-  const occasionalStatuses = OCCASIONAL_STATUSES.filter((status) => statusCounts[status] > 0);
+  const secondaryStatuses = SECONDARY_STATUSES.filter((status) => statusCounts[status] > 0);
   return (
     <>
       <StatTileGroup>
-        {MAIN_STATUSES.map((status) => (
+        {PRIMARY_STATUSES.map((status) => (
           <StatTile key={status} {...STATUS_PRESENTATIONS[status]} value={statusCounts[status]} />
         ))}
         <StatTile
@@ -27,9 +27,9 @@ export function MonthCounts({ statusCounts, workedSundayCount }: MonthSummary): 
           value={formatDecimal(workedSundayCount, locale)}
         />
       </StatTileGroup>
-      {occasionalStatuses.length > 0 ? (
+      {secondaryStatuses.length > 0 ? (
         <TagGroup>
-          {occasionalStatuses.map((status) => {
+          {secondaryStatuses.map((status) => {
             const { label, icon, tone } = STATUS_PRESENTATIONS[status];
             return (
               <Tag

@@ -13,7 +13,7 @@ export function ArchivedBanner({ helper }: { helper: Helper }): ReactElement {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function leaveForm(): void {
+  function handleRestored(): void {
     showToast(runtime, { message: `${helper.name} was restored.`, tone: 'info' });
     navigation.goBack();
   }
@@ -34,7 +34,7 @@ export function ArchivedBanner({ helper }: { helper: Helper }): ReactElement {
       {isSheetOpen ? (
         <RestoreSheet
           helper={helper}
-          onRestored={leaveForm}
+          onRestored={handleRestored}
           onClose={() => setIsSheetOpen(false)}
         />
       ) : null}

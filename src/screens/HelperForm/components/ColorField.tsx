@@ -6,10 +6,10 @@ import { Banner } from '../../../components/Banner';
 import { Field } from '../../../components/fields/Field';
 import { HELPER_COLORS, indexColorOwners, isPaletteFull } from '../../../core/helpers/helperColors';
 import { useHelpers } from '../../../hooks/useAppData';
-import type { ControlProps } from '../hooks/useHelperForm';
+import type { HelperFormControlProps } from '../useHelperForm';
 import { ColorSwatch } from './ColorSwatch';
 
-export function ColorField({ control }: ControlProps): ReactElement {
+export function ColorField({ control }: HelperFormControlProps): ReactElement {
   const helperId = useWatch({ control, name: 'id' });
   const {
     field: { value, onChange },

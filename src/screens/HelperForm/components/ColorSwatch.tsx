@@ -18,7 +18,7 @@ interface ColorSwatchProps {
 }
 
 const SWATCH_SIZE = 36;
-const TAKEN_SWATCH_SIZE = 14;
+const DISABLED_SWATCH_SIZE = 14;
 
 export function ColorSwatch({
   color,
@@ -27,21 +27,21 @@ export function ColorSwatch({
   onPress,
 }: ColorSwatchProps): ReactElement {
   const styles = useStyles();
-  const isTaken = ownerName !== undefined && !isSelected;
+  const isDisabled = ownerName !== undefined && !isSelected;
   return (
     <Pressable
       accessibilityRole="radio"
-      accessibilityLabel={joinLabels([color.name, isTaken && `taken by ${ownerName}`])}
+      accessibilityLabel={joinLabels([color.name, isDisabled && `taken by ${ownerName}`])}
       aria-checked={isSelected}
-      disabled={isTaken}
+      disabled={isDisabled}
       onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <ColorDot color={color.hex} size={isTaken ? TAKEN_SWATCH_SIZE : SWATCH_SIZE} />
+        <ColorDot color={color.hex} size={isDisabled ? DISABLED_SWATCH_SIZE : SWATCH_SIZE} />
       </View>
       {isSelected ? (
-        <View style={styles.tick}>
+        <View style={styles.checkmark}>
           <Icon name="checkmark" size="lg" color="onPrimary" />
         </View>
       ) : null}
@@ -59,5 +59,5 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.pill,
   },
   selectedRing: { borderColor: colors.text },
-  tick: { position: 'absolute' },
+  checkmark: { position: 'absolute' },
 }));

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { FormTextField } from '../../../components/fields/FormTextField';
 import { SectionHeading } from '../../../components/SectionHeading';
-import type { ControlProps } from '../hooks/useHelperForm';
+import type { HelperFormControlProps } from '../useHelperForm';
 import { ColorField } from './ColorField';
 import { FormSection } from './FormSection';
 import { LocationField } from './SuggestionField';
 
-export function DetailsSection({ control }: ControlProps): ReactElement {
+export function DetailsSection({ control }: HelperFormControlProps): ReactElement {
   return (
     <FormSection>
       <SectionHeading title="Details" icon="person-outline" />

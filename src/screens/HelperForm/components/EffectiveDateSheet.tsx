@@ -79,13 +79,13 @@ export function EffectiveDateSheet({
           This corrects a mistake: every day since {formatDate(input.startDate)} gets the new pay.
         </Text>
       )}
-      {preview.ok ? null : <RefusalBanner error={preview.error} />}
+      {preview.ok ? null : <PayTermsErrorBanner error={preview.error} />}
       <PayTermChanges oldTerms={getPayTermsOn(helper, effectiveDate)} newTerms={input} />
     </BottomSheet>
   );
 }
 
-function RefusalBanner({ error }: { error: AppError }): ReactElement {
+function PayTermsErrorBanner({ error }: { error: AppError }): ReactElement {
   const { getErrorMessage } = useErrorMessages();
   const promptReopen = useReopenPrompt();
   return (

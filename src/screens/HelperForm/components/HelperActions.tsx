@@ -24,12 +24,12 @@ export function HelperActions({ helper }: { helper: Helper }): ReactElement {
   }
 
   async function openDeleteDialog(): Promise<void> {
-    const counts = await countHelperRecords(runtime, helper);
-    if (counts.ok) setConfirmation({ kind: 'delete', counts: counts.value });
-    else showError(counts.error);
+    const result = await countHelperRecords(runtime, helper);
+    if (result.ok) setConfirmation({ kind: 'delete', counts: result.value });
+    else showError(result.error);
   }
 
-  function leaveForm(outcome: 'archived' | 'deleted'): void {
+  function closeForm(outcome: 'archived' | 'deleted'): void {
     closeConfirmation();
     showToast(runtime, { message: `${helper.name} was ${outcome}.`, tone: 'info' });
     navigation.dispatch(outcome === 'deleted' ? StackActions.popToTop() : StackActions.pop());
@@ -56,7 +56,7 @@ export function HelperActions({ helper }: { helper: Helper }): ReactElement {
       {confirmation?.kind === 'archive' ? (
         <ArchiveSheet
           helper={helper}
-          onArchived={() => leaveForm('archived')}
+          onArchived={() => closeForm('archived')}
           onClose={closeConfirmation}
         />
       ) : null}
@@ -64,7 +64,7 @@ export function HelperActions({ helper }: { helper: Helper }): ReactElement {
         <DeleteDialog
           helper={helper}
           counts={confirmation.counts}
-          onDeleted={() => leaveForm('deleted')}
+          onDeleted={() => closeForm('deleted')}
           onClose={closeConfirmation}
         />
       ) : null}

@@ -12,16 +12,16 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/tokens';
 import { getPayslipLanguageName } from '../../../core/payslip/languages';
 import { PAYSLIP_LANGUAGES } from '../../../core/schema';
-import type { ControlProps } from '../hooks/useHelperForm';
+import type { HelperFormControlProps } from '../useHelperForm';
 import { FormSection } from './FormSection';
 
 const LANGUAGE_OPTIONS = PAYSLIP_LANGUAGES.map((value) => ({
   value,
   label: getPayslipLanguageName(value),
 }));
-const SUMMARY = 'Payslip language, advance recovery limit, widget';
+const SECTION_CAPTION = 'Payslip language, advance recovery limit, widget';
 
-export function MoreOptionsSection({ control }: ControlProps): ReactElement {
+export function MoreOptionsSection({ control }: HelperFormControlProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { errors } = useFormState({ control, name: 'recoveryLimitPercent' });
   // A collapsed error would block saving for no visible reason.
@@ -31,7 +31,7 @@ export function MoreOptionsSection({ control }: ControlProps): ReactElement {
     <FormSection>
       <Pressable
         accessibilityLabel="More options"
-        accessibilityHint={SUMMARY}
+        accessibilityHint={SECTION_CAPTION}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
@@ -40,8 +40,8 @@ export function MoreOptionsSection({ control }: ControlProps): ReactElement {
           icon="options-outline"
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />}
         />
-        <Text variant="caption" color="muted" style={styles.summary}>
-          {SUMMARY}
+        <Text variant="caption" color="muted" style={styles.caption}>
+          {SECTION_CAPTION}
         </Text>
       </Pressable>
       {isExpanded ? <OptionFields control={control} /> : null}
@@ -49,7 +49,7 @@ export function MoreOptionsSection({ control }: ControlProps): ReactElement {
   );
 }
 
-function OptionFields({ control }: ControlProps): ReactElement {
+function OptionFields({ control }: HelperFormControlProps): ReactElement {
   return (
     <>
       <Controller
@@ -89,5 +89,5 @@ function OptionFields({ control }: ControlProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xs },
+  caption: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xs },
 });

@@ -13,7 +13,7 @@ import { PAY_TYPE_LABELS, PAY_TYPE_UNITS } from '../../../core/helpers/describeP
 import { listPayTermsSpans } from '../../../core/helpers/payTerms';
 import { type Helper, PAY_TYPES } from '../../../core/schema';
 import { useAppData, useCurrentDate } from '../../../hooks/useAppData';
-import type { ControlProps } from '../hooks/useHelperForm';
+import type { HelperFormControlProps } from '../useHelperForm';
 import { FormSection } from './FormSection';
 import { SundayPayFields } from './SundayPayFields';
 import { WeeklyOffField } from './WeeklyOffField';
@@ -23,7 +23,7 @@ const PAY_TYPE_OPTIONS = PAY_TYPES.map((value) => ({ value, label: PAY_TYPE_LABE
 export function PaySection({
   control,
   helper,
-}: ControlProps & { helper: Helper | undefined }): ReactElement {
+}: HelperFormControlProps & { helper: Helper | undefined }): ReactElement {
   const { value: payType, onChange: changePayType } = useController({
     control,
     name: 'payType',

@@ -20,6 +20,7 @@ interface RestoreSheetProps {
 }
 
 function describeGap(helper: Helper, returnDate: IsoDate): string {
+  // `resumeEmployment` appends a range only when there are days between `endDate` and `returnDate`.
   const gap = resumeEmployment(helper, returnDate).inactiveRanges[helper.inactiveRanges.length];
   return gap
     ? `${formatDateRange(gap)} will be a break without pay. If they never left, choose ${formatDate(gap.startDate)}.`

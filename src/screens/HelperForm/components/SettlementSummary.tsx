@@ -13,7 +13,7 @@ import { useServices } from '../../../hooks/useRuntime';
 import { useLedger } from '../../../hooks/useStoredData';
 import { usePaySummary } from '../../../hooks/usePaySummary';
 
-/** Shows what is owed in each direction. `helper` must be memoised. */
+/** Shows the totals of `calculateSettlement`. `helper` must be memoised. */
 export function SettlementSummary({ helper }: { helper: Helper }): ReactElement {
   const ledger = useLedger(helper.id);
   if (!ledger.value) return <LoadFallback loadState={ledger} />;

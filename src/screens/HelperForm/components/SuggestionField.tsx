@@ -29,11 +29,11 @@ export function LocationField(fieldProps: TextFieldProps): ReactElement {
 }
 
 interface SuggestionFieldProps extends TextFieldProps {
-  /** Duplicates and empty values are left out. */
+  /** Duplicates and empty values are ignored. */
   suggestions: readonly (string | null)[];
 }
 
-/** A text field above a row of chips that fill it in. */
+/** A text field above a row of chips that set its value. */
 function SuggestionField({ suggestions, ...fieldProps }: SuggestionFieldProps): ReactElement {
   const labelsByKey = new Map<string, string>();
   for (const label of suggestions) {

@@ -6,19 +6,24 @@ import { FormTextField } from '../../../components/fields/FormTextField';
 import { SegmentedField } from '../../../components/fields/SegmentedField';
 import type { Option } from '../../../components/option';
 import type { SundayPremiumType } from '../../../core/schema';
-import type { ControlProps } from '../hooks/useHelperForm';
+import type { HelperFormControlProps } from '../useHelperForm';
 
-const OPTIONS: Option<SundayPremiumType>[] = [
+const PREMIUM_TYPE_OPTIONS: Option<SundayPremiumType>[] = [
   { value: 'none', label: 'Normal' },
   { value: 'multiplier', label: 'Multiplier' },
   { value: 'fixedExtra', label: 'Fixed extra' },
 ];
 
-export function SundayPayFields({ control }: ControlProps): ReactElement {
+export function SundayPayFields({ control }: HelperFormControlProps): ReactElement {
   const { value, onChange } = useController({ control, name: 'sundayPremiumType' }).field;
   return (
     <>
-      <SegmentedField label="Sunday pay" options={OPTIONS} value={value} onChange={onChange} />
+      <SegmentedField
+        label="Sunday pay"
+        options={PREMIUM_TYPE_OPTIONS}
+        value={value}
+        onChange={onChange}
+      />
       {value === 'multiplier' ? (
         <FormTextField
           control={control}

@@ -5,9 +5,9 @@ import { ChoiceGrid, type ChoiceOption } from '../../../components/fields/Choice
 import { Field } from '../../../components/fields/Field';
 import { WEEKDAY_NAMES } from '../../../core/dates/formatDate';
 import type { PayType } from '../../../core/schema';
-import type { ControlProps } from '../hooks/useHelperForm';
+import type { HelperFormControlProps } from '../useHelperForm';
 
-const OPTIONS: ChoiceOption<number | null>[] = [
+const WEEKDAY_OPTIONS: ChoiceOption<number | null>[] = [
   { value: null, label: 'None', accessibilityLabel: 'No weekly off' },
   ...WEEKDAY_NAMES.map((name, weekday) => ({
     value: weekday,
@@ -17,21 +17,22 @@ const OPTIONS: ChoiceOption<number | null>[] = [
 ];
 
 function getHint(payType: PayType, weeklyOff: number | null): string | undefined {
-  if (payType === 'daily')
+  if (payType === 'daily') {
     return weeklyOff === null ? undefined : 'With daily pay, a day off is not paid.';
+  }
   return weeklyOff === null
     ? 'Without a weekly off, only the days you mark are paid.'
     : 'This day is paid without being marked.';
 }
 
-export function WeeklyOffField({ control }: ControlProps): ReactElement {
+export function WeeklyOffField({ control }: HelperFormControlProps): ReactElement {
   const payType = useWatch({ control, name: 'payType' });
   const { value, onChange } = useController({ control, name: 'weeklyOff' }).field;
   return (
     <Field label="Weekly off" hint={getHint(payType, value)}>
       <ChoiceGrid
         accessibilityLabel="Weekly off"
-        options={OPTIONS}
+        options={WEEKDAY_OPTIONS}
         value={value}
         onChange={onChange}
         maxColumnCount={4}

@@ -30,9 +30,7 @@ export function HelperCard({ helper }: { helper: Helper }): ReactElement {
     >
       <ColorDot color={helper.color} />
       <View style={styles.content}>
-        <View>
-          <HelperTitle helper={helper} />
-        </View>
+        <HelperTitle helper={helper} />
         <TagGroup>
           <Tag label={rateText} tone={archived ? 'muted' : 'primary'} />
           {archived ? <Tag label="Archived" icon="archive-outline" tone="warning" /> : null}

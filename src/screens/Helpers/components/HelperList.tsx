@@ -10,13 +10,13 @@ import { ADD_BUTTON_SIZE, SPACING } from '../../../constants/tokens';
 import { listActiveHelpers, searchHelpers } from '../../../core/helpers/helperLists';
 import type { Helper } from '../../../core/schema';
 import { formatCount } from '../../../core/text';
-import { useBottomClearance } from '../../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { HelperCard } from './HelperCard';
 
 export function HelperList({ helpers }: { helpers: Helper[] }): ReactElement {
   const [query, setQuery] = useState('');
   const [showsArchived, setShowsArchived] = useState(false);
-  const bottomClearance = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const listRef = useRef<FlashListRef<Helper>>(null);
   useScrollToTop(listRef);
 
@@ -25,7 +25,7 @@ export function HelperList({ helpers }: { helpers: Helper[] }): ReactElement {
   // Archived helpers come first, directly under the switch, so that its effect is visible.
   const visibleHelpers = [...(showsArchived ? archivedMatches : []), ...listActiveHelpers(matches)];
 
-  function changeQuery(text: string): void {
+  function handleQueryChange(text: string): void {
     setQuery(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
@@ -33,7 +33,7 @@ export function HelperList({ helpers }: { helpers: Helper[] }): ReactElement {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label="Search helpers" value={query} onChangeText={changeQuery} />
+        <SearchField label="Search helpers" value={query} onChangeText={handleQueryChange} />
       </View>
       <FlashList
         ref={listRef}
@@ -49,7 +49,7 @@ export function HelperList({ helpers }: { helpers: Helper[] }): ReactElement {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottomClearance + ADD_BUTTON_SIZE }}
+        contentContainerStyle={{ paddingBottom: paddingBottom + ADD_BUTTON_SIZE }}
       />
     </>
   );

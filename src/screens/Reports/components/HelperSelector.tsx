@@ -8,6 +8,7 @@ import { Pressable } from '../../../components/Pressable';
 import { Text } from '../../../components/Text';
 import { RADIUS, SPACING } from '../../../constants/tokens';
 import { FIXED_BOX_MAX_FONT_SCALE } from '../../../constants/typography';
+import { moveMatchesToFront } from '../../../core/collections';
 import type { Helper } from '../../../core/schema';
 import { createStyleHook } from '../../../hooks/createStyleHook';
 import { useHelper, useHelpers } from '../../../hooks/useAppData';
@@ -20,14 +21,13 @@ interface HelperSelectorProps {
 const ALL_HELPERS_OPTION = { value: null, label: 'All helpers' };
 
 function listOptions(helpers: readonly Helper[]): SelectOption<string | null>[] {
-  const helperOptions = [...helpers]
-    .sort((left, right) => Number(left.archived) - Number(right.archived))
-    .map(({ id, name, color, category, location, archived }) => ({
-      value: id,
-      label: name,
-      caption: joinLabels([category, location, archived ? 'Archived' : null], ' · '),
-      dotColor: color,
-    }));
+  const sortedHelpers = moveMatchesToFront(helpers, (helper) => !helper.archived);
+  const helperOptions = sortedHelpers.map(({ id, name, color, category, location, archived }) => ({
+    value: id,
+    label: name,
+    caption: joinLabels([category, location, archived && 'Archived'], ' · '),
+    dotColor: color,
+  }));
   return [ALL_HELPERS_OPTION, ...helperOptions];
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import type { PeriodMode } from '../useReportFilter';
 
-const TEXTS: Record<PeriodMode, { title: string; message: string }> = {
+const TEXTS_BY_PERIOD_MODE: Record<PeriodMode, { title: string; message: string }> = {
   month: {
     title: 'No pay for this month',
     message: 'No pay period ends in it. Try another month.',
@@ -24,8 +24,8 @@ const TEXTS: Record<PeriodMode, { title: string; message: string }> = {
 
 export function ReportEmptyState({ periodMode }: { periodMode: PeriodMode }): ReactElement {
   return periodMode === 'due' ? (
-    <EmptyState icon="checkmark-done-circle-outline" tone="success" {...TEXTS.due} />
+    <EmptyState icon="checkmark-done-circle-outline" tone="success" {...TEXTS_BY_PERIOD_MODE.due} />
   ) : (
-    <EmptyState icon="calendar-clear-outline" {...TEXTS[periodMode]} />
+    <EmptyState icon="calendar-clear-outline" {...TEXTS_BY_PERIOD_MODE[periodMode]} />
   );
 }

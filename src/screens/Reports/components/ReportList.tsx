@@ -8,7 +8,7 @@ import { SPACING } from '../../../constants/tokens';
 import { groupByLocation, type SourceGroup } from '../../../core/payslip/groupByLocation';
 import type { ReportItem } from '../../../core/reports/calculateReport';
 import { getItemKey } from '../../../core/reports/reportItems';
-import { useBottomClearance } from '../../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { useFilteredHelpers } from '../../../hooks/useFilteredHelpers';
 import { useReport } from '../../../hooks/useReport';
 import type { ReportFilter } from '../useReportFilter';
@@ -37,7 +37,7 @@ function buildRows(items: readonly ReportItem[]): ReportRow[] {
 export function ReportList({ filter }: { filter: ReportFilter }): ReactElement {
   const listRef = useRef<FlashListRef<ReportRow>>(null);
   useScrollToTop(listRef);
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const helpers = useFilteredHelpers(filter.helperId);
   const report = useReport(helpers, filter.scope);
   const rows = useMemo(() => buildRows(report.value ?? []), [report.value]);

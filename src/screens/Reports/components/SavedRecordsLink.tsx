@@ -10,7 +10,7 @@ import { useAppData } from '../../../hooks/useAppData';
 import { useFilteredHelpers } from '../../../hooks/useFilteredHelpers';
 import { useServices } from '../../../hooks/useRuntime';
 
-/** Shows what is still due on every saved record, whatever period the report shows. */
+/** Shows the total due on all saved records, regardless of the report's scope. */
 export function SavedRecordsLink({
   helperId,
 }: {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { FormAmountField } from '../../../components/fields/FormAmountField';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { BatchPaymentFields } from '../../../components/salary/BatchPaymentFields';
+import { PaymentDetailsFields } from '../../../components/salary/PaymentDetailsFields';
 import type { ClosedReportItem } from '../../../core/reports/calculateReport';
 import { type PaymentMethod, paymentSchema } from '../../../core/schema';
 import { useAmountInput } from '../../../hooks/useAmountInput';
@@ -78,7 +78,9 @@ export function PaymentSheet({
       <Controller
         control={control}
         name="details"
-        render={({ field }) => <BatchPaymentFields value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <PaymentDetailsFields value={field.value} onChange={field.onChange} />
+        )}
       />
     </BottomSheet>
   );

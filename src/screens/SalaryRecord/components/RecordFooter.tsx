@@ -11,7 +11,7 @@ import { useReopenPrompt } from '../../../hooks/useReopenPrompt';
 export function RecordFooter({ item }: { item: ClosedReportItem }): ReactElement {
   const navigation = useNavigation();
   const promptReopen = useReopenPrompt();
-  const [isSharing, setIsSharing] = useState(false);
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const { helperId, periodStart } = item.breakdown;
 
   async function handleReopen(): Promise<void> {
@@ -32,9 +32,11 @@ export function RecordFooter({ item }: { item: ClosedReportItem }): ReactElement
           variant="secondary"
           onPress={handleReopen}
         />
-        <Button label="Share" icon="share-outline" onPress={() => setIsSharing(true)} />
+        <Button label="Share" icon="share-outline" onPress={() => setIsShareSheetOpen(true)} />
       </ButtonRow>
-      {isSharing ? <ShareSheet sources={[item]} onClose={() => setIsSharing(false)} /> : null}
+      {isShareSheetOpen ? (
+        <ShareSheet sources={[item]} onClose={() => setIsShareSheetOpen(false)} />
+      ) : null}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { HeroCard } from '../../../components/HeroCard';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { BatchPaymentFields } from '../../../components/salary/BatchPaymentFields';
+import { PaymentDetailsFields } from '../../../components/salary/PaymentDetailsFields';
 import { formatSum } from '../../../core/payslip/totals';
 import type { SavedRecordItem } from '../../../core/reports/savedRecords';
 import { formatCount } from '../../../core/text';
@@ -54,7 +54,7 @@ export function DuePaymentsCard({
           onClose={() => setPayment(null)}
           footer={<Button label="Save payments" onPress={() => savePayments(payment)} />}
         >
-          <BatchPaymentFields value={payment} onChange={setPayment} />
+          <PaymentDetailsFields value={payment} onChange={setPayment} />
         </BottomSheet>
       ) : null}
     </HeroCard>

@@ -7,7 +7,7 @@ import { SavedRecordCard } from '../../../components/salary/SavedRecordCard';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { SPACING } from '../../../constants/tokens';
 import type { SavedRecordItem } from '../../../core/reports/savedRecords';
-import { useBottomClearance } from '../../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { DuePaymentsCard } from './DuePaymentsCard';
 
 interface SavedRecordListProps {
@@ -23,7 +23,7 @@ function buildSection(heading: string, items: readonly SavedRecordItem[]): Row[]
 }
 
 export function SavedRecordList({ items, showsHelperNames }: SavedRecordListProps): ReactElement {
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const dueItems = useMemo(() => items.filter((item) => item.paymentStatus.dueAmount > 0), [items]);
   const rows = useMemo(() => {
     const paidItems = items.filter((item) => item.paymentStatus.dueAmount === 0);

@@ -19,9 +19,9 @@ export function EmployerNameSheet({ onClose }: { onClose: () => void }): ReactEl
   }
 
   async function handleSave(): Promise<void> {
-    const saved = await updateSettings(runtime, { employerName });
-    if (saved.ok) onClose();
-    else if (saved.error.code === 'invalidField') setErrorMessage(saved.error.message);
+    const result = await updateSettings(runtime, { employerName });
+    if (result.ok) onClose();
+    else if (result.error.code === 'invalidField') setErrorMessage(result.error.message);
   }
 
   return (

@@ -59,7 +59,7 @@ function formatRelativeDate(date: IsoDate, currentDate: IsoDate): string {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  // Aligned to the top, so that the arrows stay still when a long date wraps.
+  // Aligned to the top, so that the arrows do not move when a long date wraps.
   arrows: {
     alignSelf: 'flex-start',
     flexDirection: 'row',

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { NoHelpersState } from '../../../components/NoHelpersState';
-import { PayDueCard } from '../../../components/PayDueCard';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { PayDueCard } from './PayDueCard';
 
 export function EmptyRoster({ hasArchivedHelpers }: { hasArchivedHelpers: boolean }): ReactElement {
   const navigation = useNavigation();

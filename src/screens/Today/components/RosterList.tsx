@@ -5,19 +5,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AttendanceRow } from '../../../components/attendance/AttendanceRow';
 import { useAttendanceEditor } from '../../../components/attendance/useAttendanceEditor';
-import { BackupReminderCard } from '../../../components/BackupReminderCard';
 import { Card } from '../../../components/Card';
 import { LoadFallback } from '../../../components/LoadFallback';
 import { LocationFilterBar } from '../../../components/LocationFilterBar';
-import { PayDueCard } from '../../../components/PayDueCard';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/tokens';
 import type { Helper } from '../../../core/schema';
 import { useCurrentDate, useSelectedDate } from '../../../hooks/useAppData';
-import { useBottomClearance } from '../../../hooks/useBottomClearance';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { useLocationFilter } from '../../../hooks/useLocationFilter';
 import { useRoster } from '../../../hooks/useRoster';
 import { BackToTodayCard } from './BackToTodayCard';
+import { BackupReminderCard } from './BackupReminderCard';
+import { PayDueCard } from './PayDueCard';
 import { SummaryCard } from './SummaryCard';
 
 export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactElement {
@@ -26,7 +26,7 @@ export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactEl
   const { filteredHelpers, locationChips } = useLocationFilter(helpers);
   const { roster, ...loadState } = useRoster(filteredHelpers, selectedDate);
   const editor = useAttendanceEditor();
-  const bottomClearance = useBottomClearance();
+  const paddingBottom = useBottomPadding();
   const listRef = useRef<FlashListRef<Helper>>(null);
   useScrollToTop(listRef);
 
@@ -59,7 +59,7 @@ export function RosterList({ helpers }: { helpers: readonly Helper[] }): ReactEl
           </Text>
         }
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottomClearance }}
+        contentContainerStyle={{ paddingBottom }}
       />
       {editor.sheet}
     </>

@@ -12,7 +12,7 @@ import { FIXED_BOX_MAX_FONT_SCALE } from '../../../constants/typography';
 import type { Roster } from '../../../core/attendance/roster';
 import { useRosterSummary } from '../../../hooks/useRoster';
 
-/** Its height does not depend on the counts, so the rows below stay still between taps. */
+/** Its height does not depend on the counts, so a tap causes no layout shift. */
 export function SummaryCard({ roster }: { roster: Roster }): ReactElement {
   const summary = useRosterSummary(roster);
   const { statusCounts, presentCount, employedCount } = summary;

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { listHelperEntries } from '../core/attendance/attendanceDay';
-import { listRequiredDates } from '../core/reports/calculatePeriodSalary';
-import type { HelperPeriods } from '../core/reports/reportPeriods';
-import type { DateRange, Helper } from '../core/schema';
-import { usePrecedingPeriods } from './useReport';
-import { useAttendanceOnDates } from './useStoredData';
+import { listHelperEntries } from '../../core/attendance/attendanceDay';
+import { listRequiredDates } from '../../core/reports/calculatePeriodSalary';
+import type { HelperPeriods } from '../../core/reports/reportPeriods';
+import type { DateRange, Helper } from '../../core/schema';
+import { usePrecedingPeriods } from '../../hooks/useReportPeriods';
+import { useAttendanceOnDates } from '../../hooks/useStoredData';
 
 interface HelperPeriod {
   helper: Helper;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { formatDateRange } from '../core/dates/formatDate';
-import { describeHelpers, getEnclosingRange } from '../core/payslip/coverage';
-import { useDueRanges } from '../hooks/useReport';
-import { LinkCard } from './LinkCard';
+import { LinkCard } from '../../../components/LinkCard';
+import { formatDateRange } from '../../../core/dates/formatDate';
+import { describeHelpers, getEnclosingRange } from '../../../core/payslip/coverage';
+import { useDueRanges } from '../../../hooks/useReportPeriods';
 
 /** Links to the report of the periods that have ended unclosed. Renders nothing without any. */
 export function PayDueCard(): ReactElement | null {

@@ -19,8 +19,8 @@ function describeFinalSettlement(
     : 'This settles every open advance, bonus and deduction.';
 }
 
-/** What to know before closing `item`. */
-export function CloseNotices({ item }: { item: OpenReportItem }): ReactElement {
+/** The warnings and information that apply to closing `item`. */
+export function CloseBanners({ item }: { item: OpenReportItem }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const periodContext = usePeriodContext();
   const items = useMemo(() => [item], [item]);

@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { AppError } from '../../../core/errors';
-import { needsEffectiveDate } from '../../../core/helpers/editHelper';
-import type { HelperFormValues } from '../../../core/helpers/helperForm';
-import type { Helper, HelperInput, IsoDate } from '../../../core/schema';
-import { usePeriodContext } from '../../../hooks/useAppData';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useErrorMessages } from '../../../hooks/useErrorMessages';
-import { useRuntime } from '../../../hooks/useRuntime';
-import { saveHelper } from '../../../state/commands/helpers';
-import { showToast } from '../../../state/toast';
+import type { AppError } from '../../core/errors';
+import { needsEffectiveDate } from '../../core/helpers/editHelper';
+import type { HelperFormValues } from '../../core/helpers/helperForm';
+import type { Helper, HelperInput, IsoDate } from '../../core/schema';
+import { usePeriodContext } from '../../hooks/useAppData';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useErrorMessages } from '../../hooks/useErrorMessages';
+import { useRuntime } from '../../hooks/useRuntime';
+import { saveHelper } from '../../state/commands/helpers';
+import { showToast } from '../../state/toast';
 import type { HelperFormApi } from './useHelperForm';
 
 interface HelperSubmission {
   submitForm: () => Promise<void>;
-  /** Valid input with changed pay terms, which waits for the answer to "From when?". */
+  /** Valid input with changed pay terms, pending until the user chooses `effectiveDate`. */
   pendingInput: HelperInput | null;
   clearPendingInput: () => void;
   saveInput: (input: HelperInput, effectiveDate: IsoDate) => Promise<void>;

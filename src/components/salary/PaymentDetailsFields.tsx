@@ -12,8 +12,8 @@ interface BatchPaymentFieldsProps {
   onChange: (payment: BatchPayment) => void;
 }
 
-/** The method and date that several payments share. */
-export function BatchPaymentFields({ value, onChange }: BatchPaymentFieldsProps): ReactElement {
+/** The method and date of one payment, or of every payment in a batch. */
+export function PaymentDetailsFields({ value, onChange }: BatchPaymentFieldsProps): ReactElement {
   const currentDate = useCurrentDate();
   return (
     <TwoColumnRow gap={SPACING.md}>

@@ -1,14 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { isBackupReminderDue } from '../core/backup/backupReminder';
-import { formatTimestampDate } from '../core/dates/formatDate';
-import { useAppData, useCurrentDate, useSettings } from '../hooks/useAppData';
-import { useBusyAction } from '../hooks/useBusyAction';
-import { useRuntime } from '../hooks/useRuntime';
-import { dismissBackupReminder } from '../state/commands/settings';
-import { useBackupExport } from './backup/useBackupExport';
-import { IconButton } from './IconButton';
-import { LinkCard } from './LinkCard';
+import { useBackupExport } from '../../../components/backup/useBackupExport';
+import { IconButton } from '../../../components/IconButton';
+import { LinkCard } from '../../../components/LinkCard';
+import { isBackupReminderDue } from '../../../core/backup/backupReminder';
+import { formatTimestampDate } from '../../../core/dates/formatDate';
+import { useAppData, useCurrentDate, useSettings } from '../../../hooks/useAppData';
+import { useBusyAction } from '../../../hooks/useBusyAction';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { dismissBackupReminder } from '../../../state/commands/settings';
 
 /** Null while no reminder is due. */
 export function BackupReminderCard(): ReactElement | null {

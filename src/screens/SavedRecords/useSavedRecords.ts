@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { listSavedRecords, type SavedRecordItem } from '../core/reports/savedRecords';
-import type { Helper } from '../core/schema';
-import { useAppData } from './useAppData';
-import { useStoredData, type Loadable } from './useStoredData';
+import { listSavedRecords, type SavedRecordItem } from '../../core/reports/savedRecords';
+import type { Helper } from '../../core/schema';
+import { useAppData } from '../../hooks/useAppData';
+import { type Loadable, useStoredData } from '../../hooks/useStoredData';
 
 /** Returns the saved records of the memoised `helpers`, newest first. It reads only their ledgers. */
 export function useSavedRecords(helpers: readonly Helper[]): Loadable<SavedRecordItem[]> {

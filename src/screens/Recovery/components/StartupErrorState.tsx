@@ -7,14 +7,14 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { loadApp } from '../../../state/startup';
 import { showToast } from '../../../state/toast';
 
-export function FailureNotice({ error }: { error: AppError }): ReactElement {
+export function StartupErrorState({ error }: { error: AppError }): ReactElement {
   const runtime = useRuntime();
   const { getErrorMessage } = useErrorMessages();
   const needsUpdate = error.code === 'storedDataNewer';
 
   async function handleRetry(): Promise<void> {
-    const loaded = await loadApp(runtime);
-    if (!loaded.ok) showToast(runtime, { message: "Still can't open your data.", tone: 'error' });
+    const result = await loadApp(runtime);
+    if (!result.ok) showToast(runtime, { message: "Still can't open your data.", tone: 'error' });
   }
 
   return (

@@ -7,14 +7,14 @@ import {
   createHelperFormSchema,
   createNewHelperValues,
   type HelperFormValues,
-} from '../../../core/helpers/helperForm';
-import type { Helper, HelperInput } from '../../../core/schema';
-import { useAppData, useCurrentDate, useSettings } from '../../../hooks/useAppData';
-import { useServices } from '../../../hooks/useRuntime';
+} from '../../core/helpers/helperForm';
+import type { Helper, HelperInput } from '../../core/schema';
+import { useAppData, useCurrentDate, useSettings } from '../../hooks/useAppData';
+import { useServices } from '../../hooks/useRuntime';
 
 export type HelperFormApi = UseFormReturn<HelperFormValues, unknown, HelperInput>;
 
-export interface ControlProps {
+export interface HelperFormControlProps {
   control: Control<HelperFormValues, unknown, HelperInput>;
 }
 

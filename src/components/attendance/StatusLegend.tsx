@@ -7,7 +7,7 @@ import { FIXED_BOX_MAX_FONT_SCALE } from '../../constants/typography';
 import type { DisplayStatus } from '../../core/attendance/roster';
 import { Text } from '../Text';
 
-interface LegendProps {
+interface StatusLegendProps {
   statuses?: readonly DisplayStatus[];
   renderSymbol: (status: DisplayStatus) => ReactNode;
 }
@@ -23,7 +23,10 @@ const DEFAULT_STATUSES = [
 ] as const;
 
 /** Hidden from screen readers, which get each day's status in words. */
-export function Legend({ statuses = DEFAULT_STATUSES, renderSymbol }: LegendProps): ReactElement {
+export function StatusLegend({
+  statuses = DEFAULT_STATUSES,
+  renderSymbol,
+}: StatusLegendProps): ReactElement {
   return (
     <View aria-hidden style={styles.legend}>
       {statuses.map((status) => (
