@@ -1,4 +1,4 @@
-// What a user does on Asha's Helper Detail and on the screens that it opens.
+// Steps for Asha's Helper Detail and the screens that it opens.
 import { screen, within } from '@testing-library/react-native';
 
 import { createHelper } from './builders';
@@ -31,12 +31,6 @@ export async function addAdjustment(kind: 'Advance' | 'Bonus' | 'Deduction', amo
 export async function closeNextPeriod() {
   await pressButton('Close period');
   await pressButton('Close & save');
-}
-
-/** Presses Reopen on a saved record and confirms. */
-export async function confirmReopen() {
-  await pressButton('Reopen');
-  await pressButton('Reopen');
 }
 
 /** Returns the large figure of the hero card with `testID`. */

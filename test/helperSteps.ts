@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, toggleSwitch } from './steps';
+import { openTab, pickDate, pressButton, toggleSwitch } from './steps';
 
 export async function openNewHelperForm() {
   await openTab('Helpers');
@@ -18,4 +18,10 @@ export async function openHelperDetail(name = 'Asha') {
 export async function openEditHelperForm(name = 'Asha') {
   await openHelperDetail(name);
   await pressButton('Edit');
+}
+
+/** Completes the sheet that opens when changed pay terms are saved. */
+export async function confirmEffectiveDate(effectiveDate: string) {
+  await pickDate('First day of the new pay', effectiveDate);
+  await pressButton('Save new pay');
 }

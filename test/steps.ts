@@ -1,4 +1,4 @@
-// What a user does in the app that renderApp has mounted. Each step waits until the app is idle.
+// User actions on the app that renderApp has mounted. Each step waits until the app is idle.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
@@ -18,6 +18,12 @@ export function openTab(name: string) {
 
 export function pressButton(name: TextMatcher) {
   return pressControl('button', name);
+}
+
+/** Presses the button, then the one with the same `name` in the confirmation that it opens. */
+export async function confirmAction(name: string) {
+  await pressButton(name);
+  await pressButton(name);
 }
 
 export function selectOption(name: TextMatcher) {
@@ -64,12 +70,10 @@ export async function pickDate(label: string, date: string) {
   await pressButton(new RegExp(`^${label}: `));
   const dayName = getDayCellName(date);
   while (!screen.queryByRole('button', { name: dayName })) {
-    const [shownMonth] = screen
-      .getByLabelText(/choose month and year$/)
-      .props.accessibilityLabel.split(',');
-    await pressButton(
-      new Date(`15 ${shownMonth}`) < new Date(date) ? 'Next month' : 'Previous month',
-    );
+    const { accessibilityLabel } = screen.getByLabelText(/choose month and year$/).props;
+    const [visibleMonth] = accessibilityLabel.split(',');
+    const isDateLater = new Date(date) > new Date(`15 ${visibleMonth}`);
+    await pressButton(isDateLater ? 'Next month' : 'Previous month');
   }
   await pressButton(dayName);
 }

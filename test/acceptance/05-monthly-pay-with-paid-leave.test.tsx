@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressStatusChip } from '../attendanceSteps';
 import { createHelper } from '../builders';
 import { renderApp } from '../renderApp';
 import { openTab, pressButton } from '../steps';
@@ -10,7 +11,7 @@ const TAP_COUNTS = { present: 1, absent: 2, leave: 3 };
 async function markDaysBackward(status: keyof typeof TAP_COUNTS, dayCount: number) {
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
     for (let tapIndex = 0; tapIndex < TAP_COUNTS[status]; tapIndex += 1) {
-      await pressButton(/^Asha: /);
+      await pressStatusChip();
     }
     await pressButton('Previous day');
   }

@@ -8,6 +8,7 @@ import {
 } from '../attendanceSteps';
 import { createEntries, createHelper } from '../builders';
 import { readStoredDataset } from '../createTestRuntime';
+import { openHelperDetail } from '../helperSteps';
 import { closeDates } from '../ledgerSteps';
 import { renderApp } from '../renderApp';
 import { openTab, pressButton, selectOption } from '../steps';
@@ -37,8 +38,7 @@ const EDIT_PATHS = {
     await pressDayCell('2026-06-10');
   },
   'a tap in Helper Detail': async () => {
-    await openTab('Helpers');
-    await pressButton(/^Asha,/);
+    await openHelperDetail();
     await pressDayCell('2026-06-10');
   },
 };

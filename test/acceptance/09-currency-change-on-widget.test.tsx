@@ -1,16 +1,15 @@
 import { createHelper } from '../builders';
 import { createHomeScreen, setUpWidgets } from '../homeScreen/setUpWidgets';
 import { mountApp } from '../renderApp';
-import { openTab, pressButton, selectOption, typeInField } from '../steps';
+import { selectCurrency } from '../settingsSteps';
+import { openTab } from '../steps';
 
 test.each(['small', 'medium'] as const)('the %s widget draws the euro symbol', async (size) => {
   const homeScreen = createHomeScreen();
   await mountApp(await setUpWidgets(homeScreen, { helpers: [createHelper()] }));
 
   await openTab('Settings');
-  await pressButton(/^Currency/);
-  await typeInField('Search currencies', 'EUR');
-  await selectOption('EUR, Euro');
+  await selectCurrency('EUR');
 
   expect(homeScreen.readWidget(size).texts).toContain('€');
 });

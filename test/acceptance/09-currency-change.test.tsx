@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createHelper, createSalaryRecord } from '../builders';
 import { renderApp } from '../renderApp';
-import { openTab, pressButton, selectOption, typeInField } from '../steps';
+import { selectCurrency } from '../settingsSteps';
+import { openTab, pressButton } from '../steps';
 
 const RUPEE_DATA = {
   helpers: [createHelper({ rate: 500_00 })],
@@ -11,9 +12,7 @@ const RUPEE_DATA = {
 
 async function changeCurrencyToEuro() {
   await openTab('Settings');
-  await pressButton(/^Currency/);
-  await typeInField('Search currencies', 'EUR');
-  await selectOption('EUR, Euro');
+  await selectCurrency('EUR');
 }
 
 test('a rate keeps its amount and shows the euro symbol', async () => {

@@ -1,38 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
-import { getLastSharedFile, mockPickedFile } from '../backupFiles';
+import { getLastSharedFile } from '../backupFiles';
 import { readStoredDataset } from '../createTestRuntime';
 import backupFixture from '../fixtures/backup-v1.json';
-import { renderApp } from '../renderApp';
-import { openTab, pressButton, typeInField } from '../steps';
+import { confirmErase, pickBackupFile, renderSettings } from '../settingsSteps';
+import { openTab, pressButton } from '../steps';
 
 const { helpers, attendanceEntries, dayNotes, adjustments, salaryRecords, payments } =
   backupFixture;
 const RECORDS = { helpers, attendanceEntries, dayNotes, adjustments, salaryRecords, payments };
 
 async function exportBackup(services) {
-  await openTab('Settings');
   await pressButton(/^Export backup/);
   await pressButton("Yes, it's saved");
   return getLastSharedFile(services).content;
 }
 
-async function eraseAllData() {
-  await pressButton(/^Erase all data/);
-  await typeInField('Type ERASE to confirm', 'ERASE');
-  await pressButton('Erase everything');
-}
-
-async function pickBackupFile(services, text) {
-  mockPickedFile(services, text);
-  await openTab('Settings');
-  await pressButton(/^Import backup/);
-}
-
 test('export, erase and import restore every record', async () => {
-  const { services } = await renderApp(RECORDS);
+  const services = await renderSettings(RECORDS);
   const backupText = await exportBackup(services);
-  await eraseAllData();
+  await confirmErase();
 
   await pickBackupFile(services, backupText);
   await pressButton('Import');
@@ -40,12 +27,19 @@ test('export, erase and import restore every record', async () => {
   expect(await readStoredDataset(services)).toMatchObject(RECORDS);
 });
 
-test('Today is empty after the erase and shows the marked day again after the import', async () => {
-  const { services } = await renderApp({ ...RECORDS, currentDate: '2026-06-05' });
-  const backupText = await exportBackup(services);
-  await eraseAllData();
+test('Today is empty after the erase', async () => {
+  await renderSettings(RECORDS);
+
+  await confirmErase();
   await openTab('Today');
+
   expect(screen.getByText('No helpers yet')).toBeOnTheScreen();
+});
+
+test('Today shows the marked day again after the import', async () => {
+  const services = await renderSettings({ ...RECORDS, currentDate: '2026-06-05' });
+  const backupText = await exportBackup(services);
+  await confirmErase();
 
   await pickBackupFile(services, backupText);
   await pressButton('Import');
@@ -54,13 +48,21 @@ test('Today is empty after the erase and shows the marked day again after the im
   expect(screen.getByRole('button', { name: 'Asha Devi: Present' })).toBeOnTheScreen();
 });
 
-test('a truncated file is rejected and changes nothing', async () => {
-  const { services } = await renderApp(RECORDS);
+test('a truncated file is rejected with the cause', async () => {
+  const services = await renderSettings(RECORDS);
+  const backupText = await exportBackup(services);
+
+  await pickBackupFile(services, backupText.slice(0, -100));
+
+  expect(screen.getByText(/^This backup is incomplete/)).toBeOnTheScreen();
+});
+
+test('a truncated file changes nothing', async () => {
+  const services = await renderSettings(RECORDS);
   const backupText = await exportBackup(services);
   const expectedValues = new Map(services.keyValueStore.values);
 
   await pickBackupFile(services, backupText.slice(0, -100));
 
-  expect(screen.getByText(/^This backup is incomplete/)).toBeOnTheScreen();
   expect(services.keyValueStore.values).toEqual(expectedValues);
 });

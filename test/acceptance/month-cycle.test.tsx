@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { markDayCell } from '../attendanceSteps';
 import { createEntries, createHelper } from '../builders';
 import { readStoredDataset } from '../createTestRuntime';
 import {
   addAdjustment,
   closeNextPeriod,
-  confirmReopen,
   getFigure,
   renderHelperDetail,
 } from '../helperDetailSteps';
-import { pressButton, selectOption } from '../steps';
+import { confirmAction, pressButton } from '../steps';
 
 /** 29 of 30 days at 9,000.00 a month, plus 1,300.00, less 1,000.00, is 9,000.00, paid in full. */
 async function closeJune() {
@@ -26,12 +26,6 @@ async function closeJune() {
   return app;
 }
 
-async function changeStatus(dayName: RegExp, status: string) {
-  await pressButton(dayName);
-  await selectOption(status);
-  await pressButton('Save');
-}
-
 test('a closed month is shared with its net pay', async () => {
   const { services } = await closeJune();
 
@@ -46,9 +40,9 @@ test('a closed month is shared with its net pay', async () => {
 test('a payment that is removed at reopening does not count toward the next close', async () => {
   const { services } = await closeJune();
 
-  await confirmReopen();
+  await confirmAction('Reopen');
   await pressButton('No, remove the payment');
-  await changeStatus(/, 1 June 2026/, 'Present');
+  await markDayCell('2026-06-01', 'Present');
   await closeNextPeriod();
 
   expect((await readStoredDataset(services)).payments).toMatchObject([{ amount: 9300_00 }]);
@@ -59,7 +53,7 @@ describe('after reopening and keeping the payment', () => {
 
   beforeEach(async () => {
     app = await closeJune();
-    await confirmReopen();
+    await confirmAction('Reopen');
     await pressButton('Yes, keep the payment');
   });
 
@@ -79,14 +73,14 @@ describe('after reopening and keeping the payment', () => {
   });
 
   test('a correction that raises the pay shows the difference as due', async () => {
-    await changeStatus(/, 1 June 2026/, 'Present');
+    await markDayCell('2026-06-01', 'Present');
     await pressButton('Close period');
 
     expect(screen.getByText('Already paid ₹9,000.00, due ₹300.00')).toBeOnTheScreen();
   });
 
   test('closing again pays only the difference', async () => {
-    await changeStatus(/, 1 June 2026/, 'Present');
+    await markDayCell('2026-06-01', 'Present');
     await closeNextPeriod();
 
     expect(getFigure('record-summary')).toHaveTextContent('₹9,300.00');
@@ -95,7 +89,7 @@ describe('after reopening and keeping the payment', () => {
   });
 
   test('a correction that lowers the pay shows the overpayment', async () => {
-    await changeStatus(/, 2 June 2026/, 'Absent');
+    await markDayCell('2026-06-02', 'Absent');
     await pressButton('Close period');
 
     expect(screen.getByText('Already paid ₹9,000.00, overpaid by ₹300.00')).toBeOnTheScreen();

@@ -8,7 +8,13 @@ import {
   closeNextPeriod,
   renderHelperDetail,
 } from '../../../test/helperDetailSteps';
-import { doublePressButton, pressButton, selectOption, typeInField } from '../../../test/steps';
+import {
+  confirmAction,
+  doublePressButton,
+  pressButton,
+  selectOption,
+  typeInField,
+} from '../../../test/steps';
 
 async function pressEdit() {
   await pressButton(/^Advance,/);
@@ -102,15 +108,14 @@ describe('an unused adjustment', () => {
     const { services } = await renderHelperDetail({ adjustments: [createAdjustment()] });
 
     await pressEdit();
-    await pressButton('Delete');
-    await pressButton('Delete');
+    await confirmAction('Delete');
 
     expect((await readStoredDataset(services)).adjustments).toEqual([]);
   });
 });
 
 describe('an advance that saved records use', () => {
-  async function closePeriods(periodCount: number) {
+  async function renderWithClosedPeriods(periodCount: number) {
     await renderHelperDetail({
       helpers: [createHelper({ payType: 'weekly', rate: 700_00 })],
       attendanceEntries: createEntries('present', '2026-06-01', '2026-06-14'),
@@ -123,7 +128,7 @@ describe('an advance that saved records use', () => {
   }
 
   test('offers to reopen the record before it is edited', async () => {
-    await closePeriods(1);
+    await renderWithClosedPeriods(1);
 
     await pressEdit();
 
@@ -131,7 +136,7 @@ describe('an advance that saved records use', () => {
   });
 
   test('opens in the form once each record is reopened', async () => {
-    await closePeriods(2);
+    await renderWithClosedPeriods(2);
 
     await pressEdit();
     await pressButton('Continue');

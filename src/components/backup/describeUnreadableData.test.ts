@@ -11,7 +11,7 @@ import { describeUnreadableData } from './describeUnreadableData';
 
 const ENTRIES = createEntries('present', '2026-06-01', '2026-06-12');
 
-async function describeDamagedValues(keySuffixes) {
+async function describeCorruptedValues(keySuffixes) {
   const runtime = await createTestRuntime({
     helpers: [createHelper()],
     attendanceEntries: ENTRIES,
@@ -27,15 +27,15 @@ test.each([
   ['attendance/2026-06-03', 'Attendance on 3 Jun 2026.'],
   ['ledger/helper-1', 'Adjustments and payments of Asha.'],
   ['salaryRecord/record-1', 'Saved records of Asha (June 2026).'],
-])('damage to %s is described as "%s"', async (keySuffix, expected) => {
-  expect(await describeDamagedValues([keySuffix])).toBe(expected);
+])('corruption of %s is described as "%s"', async (keySuffix, expected) => {
+  expect(await describeCorruptedValues([keySuffix])).toBe(expected);
 });
 
-test('damage to a derived value leaves nothing out', async () => {
-  expect(await describeDamagedValues(['closedRanges'])).toBe('');
+test('corruption of a derived value leaves nothing out', async () => {
+  expect(await describeCorruptedValues(['closedRanges'])).toBe('');
 });
 
 test('a long list ends with the number of further items', async () => {
-  const description = await describeDamagedValues(ENTRIES.map(({ date }) => date));
+  const description = await describeCorruptedValues(ENTRIES.map(({ date }) => date));
   expect(description).toMatch(/, 10 Jun 2026 and 2 more\.$/);
 });

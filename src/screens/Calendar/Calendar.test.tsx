@@ -6,6 +6,7 @@ import {
   getChipText,
   getDayCell,
   listDotColors,
+  markDayCell,
   openAttendanceSheet,
   pressDayCell,
   pressStatusChip,
@@ -238,9 +239,7 @@ describe('the grid', () => {
     await selectOption('Grid');
 
     await pressButton('Asha, Unmarked: 18');
-    await pressDayCell(DATE);
-    await selectOption('Leave');
-    await pressButton('Save');
+    await markDayCell(DATE, 'Leave');
     await pressButton('Close');
 
     expect(screen.getByRole('button', { name: 'Asha, Leave: 1, Unmarked: 17' })).toBeOnTheScreen();

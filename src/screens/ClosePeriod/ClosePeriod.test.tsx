@@ -142,10 +142,13 @@ describe('the dates', () => {
       await pickDate('From', '2026-06-05');
     });
 
-    test('are blocked, naming the record', () => {
+    test('show an error that names the record', () => {
       expect(
         screen.getByText('1–7 Jun 2026 is already closed, and overlaps this period.'),
       ).toBeOnTheScreen();
+    });
+
+    test('cannot be closed', () => {
       expect(screen.queryByRole('button', { name: 'Close & save' })).toBeNull();
     });
 
@@ -185,7 +188,7 @@ test('a payslip shared before the close is provisional', async () => {
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('Provisional'));
 });
 
-test('a double tap on "Close & save" closes once, without an error', async () => {
+test('a double tap on "Close & save" closes once', async () => {
   const { services } = await renderClosePeriod(RECORDS);
 
   await doublePressButton('Close & save');
@@ -194,6 +197,13 @@ test('a double tap on "Close & save" closes once, without an error', async () =>
     salaryRecords: [{ net: 5000_00 }],
     payments: [{ amount: 5000_00 }],
   });
+});
+
+test('a double tap on "Close & save" reports success', async () => {
+  await renderClosePeriod(RECORDS);
+
+  await doublePressButton('Close & save');
+
   expect(screen.getByText('June 2026 is closed and saved.')).toBeOnTheScreen();
 });
 

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { markDayCell } from '../../../test/attendanceSteps';
 import {
   createAdjustment,
   createEntries,
   createHelper,
   createPayment,
+  createRepayment,
   createSalaryRecord,
   HELPER_ID,
 } from '../../../test/builders';
@@ -12,7 +14,7 @@ import { readStoredDataset } from '../../../test/createTestRuntime';
 import { closeNextPeriod, getFigure, renderHelperDetail } from '../../../test/helperDetailSteps';
 import { openHelperDetail } from '../../../test/helperSteps';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, selectOption } from '../../../test/steps';
+import { pressButton } from '../../../test/steps';
 import { getMonthRange, listMonths } from '../../core/dates/calendar';
 import { changePayTerms } from '../../core/helpers/payTerms';
 import { createFailure } from '../../core/result';
@@ -69,9 +71,7 @@ describe('the attendance history', () => {
   test('marking a day updates the estimate', async () => {
     await renderHelperDetail();
 
-    await pressButton(/, 4 June 2026/);
-    await selectOption('Present');
-    await pressButton('Save');
+    await markDayCell('2026-06-04', 'Present');
 
     expect(getFigure('pay-estimate')).toHaveTextContent('₹500.00');
   });
@@ -222,7 +222,7 @@ describe('with five closed years', () => {
       createAdjustment({
         id: date,
         date,
-        allocations: [{ kind: 'repayment', salaryRecordId: null, date, amount: 1000_00 }],
+        allocations: [createRepayment(1000_00, date)],
       }),
     ),
   };

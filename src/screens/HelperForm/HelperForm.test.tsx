@@ -11,7 +11,9 @@ import { readStoredDataset } from '../../../test/createTestRuntime';
 import { isWriteCall } from '../../../test/fakes/createMemoryKeyValueStore';
 import { openEditHelperForm, openNewHelperForm } from '../../../test/helperSteps';
 import { renderApp } from '../../../test/renderApp';
+import { selectCurrency } from '../../../test/settingsSteps';
 import {
+  confirmAction,
   doublePressButton,
   openLink,
   openTab,
@@ -95,9 +97,7 @@ describe('adding', () => {
 
   test('the rate is read in the currency chosen on the first form', async () => {
     await fillNewForm();
-    await pressButton('Currency: INR');
-    await typeInField(/^Search/, 'JPY');
-    await selectOption(/JPY/);
+    await selectCurrency('JPY');
     await pressButton('Save');
     expect(screen.getByRole('button', { name: 'Ravi, ¥500 a day' })).toBeOnTheScreen();
   });
@@ -210,11 +210,6 @@ describe('leaving the form', () => {
 });
 
 describe('archiving and restoring', () => {
-  async function confirmAction(name) {
-    await pressButton(name);
-    await pressButton(name);
-  }
-
   test('an archived helper is not on Today', async () => {
     await renderEditForm();
     await confirmAction('Archive');
@@ -234,7 +229,7 @@ describe('archiving and restoring', () => {
 });
 
 describe('deleting', () => {
-  const history = {
+  const records = {
     currentDate: '2026-07-01',
     attendanceEntries: createEntries('present', '2026-06-28', '2026-07-01'),
     adjustments: [createAdjustment({ amount: 2000_00, date: '2026-07-01' })],
@@ -243,7 +238,7 @@ describe('deleting', () => {
   };
 
   beforeEach(async () => {
-    await renderEditForm(history);
+    await renderEditForm(records);
     await pressButton('Delete');
   });
 

@@ -22,7 +22,7 @@ const RAVI = createHelper({ id: 'ravi', name: 'Ravi', payType: 'weekly', rate: 7
 const FIRST_WEEK_RECORD = createSalaryRecord({ periodEnd: '2026-06-07', net: 3500_00 });
 
 /** By default Asha alone, at 500.00 a day, present from 1 June to today, 13 June. */
-async function openReports(options = {}) {
+async function renderReports(options = {}) {
   const { services } = await renderApp({
     currentDate: '2026-06-13',
     helpers: [ASHA],
@@ -41,7 +41,7 @@ function listRowLabels() {
 
 describe('on 1 July, with a bonus of 1,000 in open June', () => {
   beforeEach(() =>
-    openReports({
+    renderReports({
       currentDate: '2026-07-01',
       attendanceEntries: createEntries('present', '2026-06-01', '2026-07-01'),
       adjustments: [createAdjustment({ kind: 'bonus' })],
@@ -52,23 +52,28 @@ describe('on 1 July, with a bonus of 1,000 in open June', () => {
     expect(screen.getByLabelText('Net pay: ₹500.00')).toBeOnTheScreen();
   });
 
-  test('closing July first says that it takes the bonus', async () => {
+  test('closing July first takes the bonus', async () => {
     await pressButton('Close & save');
 
     expect(screen.getByLabelText('Net pay: ₹1,500.00')).toBeOnTheScreen();
+  });
+
+  test('closing July first warns that the bonus moves', async () => {
+    await pressButton('Close & save');
+
     expect(screen.getByText(/bonuses and deductions count here instead/)).toBeOnTheScreen();
   });
 });
 
 describe('periods', () => {
   test('without helpers it offers to add one', async () => {
-    await openReports({ helpers: [], attendanceEntries: [] });
+    await renderReports({ helpers: [], attendanceEntries: [] });
 
     expect(screen.getByRole('button', { name: 'Add a helper' })).toBeOnTheScreen();
   });
 
   test('a past month lists each weekly period that ends in it', async () => {
-    await openReports({
+    await renderReports({
       helpers: [RAVI],
       attendanceEntries: createEntries('present', '2026-06-01', '2026-06-30', RAVI.id),
       currentDate: '2026-07-20',
@@ -85,7 +90,7 @@ describe('periods', () => {
   });
 
   test('choosing a helper hides the others', async () => {
-    await openReports({ helpers: [ASHA, RAVI] });
+    await renderReports({ helpers: [ASHA, RAVI] });
 
     await pressButton('Report for: All helpers');
     await selectOption(/^Asha/);
@@ -94,7 +99,7 @@ describe('periods', () => {
   });
 
   test('chosen dates set the period of daily pay', async () => {
-    await openReports();
+    await renderReports();
 
     await pressButton('Dates');
     await pickDate('From', '2026-06-10');
@@ -103,7 +108,7 @@ describe('periods', () => {
   });
 
   test('dates that overlap a record name it', async () => {
-    await openReports({ salaryRecords: [FIRST_WEEK_RECORD] });
+    await renderReports({ salaryRecords: [FIRST_WEEK_RECORD] });
 
     await pressButton('Dates');
 
@@ -111,7 +116,7 @@ describe('periods', () => {
   });
 
   test('dates that overlap a record offer the open part', async () => {
-    await openReports({ salaryRecords: [FIRST_WEEK_RECORD] });
+    await renderReports({ salaryRecords: [FIRST_WEEK_RECORD] });
 
     await pressButton('Dates');
     await pressButton('Use 8–13 Jun 2026');
@@ -120,7 +125,7 @@ describe('periods', () => {
   });
 
   test('dates that include a closed week of weekly pay report no overlap', async () => {
-    await openReports({
+    await renderReports({
       helpers: [createHelper({ payType: 'weekly' })],
       salaryRecords: [FIRST_WEEK_RECORD],
     });
@@ -131,7 +136,7 @@ describe('periods', () => {
   });
 
   test('the "Pay due" card replaces an earlier filter every time', async () => {
-    await openReports({ helpers: [ASHA, RAVI] });
+    await renderReports({ helpers: [ASHA, RAVI] });
     await openTab('Today');
     await pressButton(/^Pay due,/);
     await pressButton('Report for: All helpers');
@@ -159,7 +164,7 @@ describe('periods', () => {
       createHelper({ id: `helper-${index}`, name: `Helper ${index}` }),
     );
 
-    await openReports({ helpers });
+    await renderReports({ helpers });
 
     expect(screen.getByText('1–13 Jun 2026 · 600 helpers')).toBeOnTheScreen();
     expect(listRowLabels().length).toBeLessThan(30);
@@ -168,19 +173,19 @@ describe('periods', () => {
 
 describe('amounts', () => {
   test('each location has its total', async () => {
-    await openReports({ helpers: [{ ...ASHA, location: 'Flat 2' }, RAVI] });
+    await renderReports({ helpers: [{ ...ASHA, location: 'Flat 2' }, RAVI] });
 
     expect(screen.getByLabelText('Flat 2: ₹6,500.00')).toBeOnTheScreen();
   });
 
   test('the total keeps an earlier currency apart', async () => {
-    await openReports({ salaryRecords: [{ ...FIRST_WEEK_RECORD, currency: 'EUR' }] });
+    await renderReports({ salaryRecords: [{ ...FIRST_WEEK_RECORD, currency: 'EUR' }] });
 
     expect(screen.getByText('€3,500.00 + ₹3,000.00')).toBeOnTheScreen();
   });
 
   test('the total splits into what is paid and what is left', async () => {
-    await openReports({
+    await renderReports({
       salaryRecords: [FIRST_WEEK_RECORD],
       payments: [createPayment({ periodEnd: '2026-06-07', date: '2026-06-07', amount: 2000_00 })],
     });
@@ -190,7 +195,7 @@ describe('amounts', () => {
   });
 
   test('a row expands to its breakdown with the unpaid dates', async () => {
-    await openReports({
+    await renderReports({
       helpers: [ASHA, RAVI],
       attendanceEntries: createEntries('absent', '2026-06-09', '2026-06-10'),
     });
@@ -201,7 +206,9 @@ describe('amounts', () => {
   });
 
   test('an unmarked day can be marked in place', async () => {
-    await openReports({ attendanceEntries: createEntries('present', '2026-06-01', '2026-06-12') });
+    await renderReports({
+      attendanceEntries: createEntries('present', '2026-06-01', '2026-06-12'),
+    });
 
     await pressButton('Review unmarked days');
     await pressButton('Asha, Sat 13 Jun: Unmarked');
@@ -211,7 +218,7 @@ describe('amounts', () => {
   });
 
   test('"Mark all present" can be undone', async () => {
-    await openReports({ attendanceEntries: createEntries('present', '2026-06-01') });
+    await renderReports({ attendanceEntries: createEntries('present', '2026-06-01') });
 
     await pressButton('Mark all present');
     await pressButton('Undo');
@@ -220,7 +227,7 @@ describe('amounts', () => {
   });
 
   test('"Recover now too" reviews the period with the later advance taken off', async () => {
-    await openReports({
+    await renderReports({
       currentDate: '2026-07-03',
       adjustments: [createAdjustment({ date: '2026-07-03' })],
     });
@@ -234,7 +241,7 @@ describe('amounts', () => {
 
 describe('sharing', () => {
   test("a payslip is shared in the helper's language", async () => {
-    const { sharing } = await openReports({ helpers: [{ ...ASHA, payslipLanguage: 'es' }] });
+    const { sharing } = await renderReports({ helpers: [{ ...ASHA, payslipLanguage: 'es' }] });
 
     await pressButton('Share payslip');
     await pressButton(/^Text message/);
@@ -245,7 +252,7 @@ describe('sharing', () => {
   });
 
   test('a payslip can be shared in English instead', async () => {
-    const { sharing } = await openReports({ helpers: [{ ...ASHA, payslipLanguage: 'es' }] });
+    const { sharing } = await renderReports({ helpers: [{ ...ASHA, payslipLanguage: 'es' }] });
 
     await pressButton('Share');
     await selectOption('English');
@@ -255,7 +262,7 @@ describe('sharing', () => {
   });
 
   test('a double tap shares one PDF', async () => {
-    const { printing } = await openReports();
+    const { printing } = await renderReports();
 
     await pressButton('Share');
     await doublePressButton(/^PDF/);
@@ -267,7 +274,7 @@ describe('sharing', () => {
     ['Salaries CSV', 'Salaries-Asha-1-to-13-Jun-2026.csv'],
     ['Attendance CSV', 'Attendance-Asha-1-to-13-Jun-2026.csv'],
   ])('%s shares %s', async (optionTitle, fileName) => {
-    const { sharing } = await openReports();
+    const { sharing } = await renderReports();
 
     await pressButton('Share');
     await pressButton(new RegExp(`^${optionTitle}`));
@@ -287,7 +294,7 @@ describe('saved records', () => {
   };
 
   test('a record shows what is still due on it', async () => {
-    await openReports(PART_PAID_WEEK);
+    await renderReports(PART_PAID_WEEK);
 
     await pressButton(/^Saved records/);
 
@@ -297,7 +304,7 @@ describe('saved records', () => {
   });
 
   test('everything still due can be recorded as paid', async () => {
-    const services = await openReports(PART_PAID_WEEK);
+    const services = await renderReports(PART_PAID_WEEK);
 
     await pressButton(/^Saved records/);
     await pressButton('Record as paid');

@@ -9,16 +9,17 @@ import {
 } from '../../../test/builders';
 import { readStoredDataset, type TestOptions } from '../../../test/createTestRuntime';
 import { isWriteCall } from '../../../test/fakes/createMemoryKeyValueStore';
-import {
-  closeNextPeriod,
-  confirmReopen,
-  getFigure,
-  renderHelperDetail,
-} from '../../../test/helperDetailSteps';
+import { closeNextPeriod, getFigure, renderHelperDetail } from '../../../test/helperDetailSteps';
 import { renderApp } from '../../../test/renderApp';
-import { doublePressButton, openTab, pressButton, typeInField } from '../../../test/steps';
+import {
+  confirmAction,
+  doublePressButton,
+  openTab,
+  pressButton,
+  typeInField,
+} from '../../../test/steps';
 
-async function openJuneRecord(options: TestOptions = {}) {
+async function renderJuneRecord(options: TestOptions = {}) {
   const app = await renderHelperDetail({
     salaryRecords: [createSalaryRecord({ gross: 5000_00, net: 5000_00 })],
     ...options,
@@ -34,7 +35,7 @@ async function typePayment(amountText: string) {
 
 describe('a payment', () => {
   test('defaults to what is still due', async () => {
-    await openJuneRecord({ payments: [createPayment()] });
+    await renderJuneRecord({ payments: [createPayment()] });
 
     await pressButton('Record payment');
     await pressButton('Save');
@@ -43,7 +44,7 @@ describe('a payment', () => {
   });
 
   test('is typed in the currency of the record', async () => {
-    const { services } = await openJuneRecord({
+    const { services } = await renderJuneRecord({
       salaryRecords: [createSalaryRecord({ currency: 'JPY', gross: 5000, net: 5000 })],
     });
 
@@ -56,7 +57,7 @@ describe('a payment', () => {
   });
 
   test('above what is due is refused with the cause', async () => {
-    await openJuneRecord();
+    await renderJuneRecord();
 
     await typePayment('5001');
     await pressButton('Save');
@@ -65,7 +66,7 @@ describe('a payment', () => {
   });
 
   test('is recorded once after a double tap', async () => {
-    await openJuneRecord();
+    await renderJuneRecord();
 
     await typePayment('1000');
     await doublePressButton('Save');
@@ -74,7 +75,7 @@ describe('a payment', () => {
   });
 
   test('is due again once it is removed', async () => {
-    await openJuneRecord({ payments: [createPayment()] });
+    await renderJuneRecord({ payments: [createPayment()] });
 
     await pressButton('Remove ₹1,000.00, Paid');
     await pressButton('Remove');
@@ -84,7 +85,7 @@ describe('a payment', () => {
 });
 
 test('an overpayment in an earlier currency names the currency that it counts in', async () => {
-  await openJuneRecord({
+  await renderJuneRecord({
     salaryRecords: [createSalaryRecord({ currency: 'EUR', gross: 600_00, net: 600_00 })],
     payments: [createPayment({ currency: 'EUR', amount: 1000_00 })],
   });
@@ -106,9 +107,9 @@ describe('reopening', () => {
   }
 
   test("shows the record's month in Helper Detail", async () => {
-    await openJuneRecord({ currentDate: '2026-09-10' });
+    await renderJuneRecord({ currentDate: '2026-09-10' });
 
-    await confirmReopen();
+    await confirmAction('Reopen');
 
     expect(screen.getByRole('button', { name: /^Monday, 1 June 2026/ })).toBeOnTheScreen();
   });
@@ -119,7 +120,7 @@ describe('reopening', () => {
     await pressButton(/^Saved records/);
     await pressButton(/^June 2026, .*30 Jun 2026$/);
 
-    await confirmReopen();
+    await confirmAction('Reopen');
 
     expect(screen.getByRole('button', { name: 'Close period' })).toBeOnTheScreen();
   });
@@ -127,7 +128,7 @@ describe('reopening', () => {
   test('can be cancelled at the question about the payment', async () => {
     const services = await closeJune();
 
-    await confirmReopen();
+    await confirmAction('Reopen');
     await pressButton('Cancel');
 
     expect((await readStoredDataset(services)).salaryRecords).toHaveLength(1);
@@ -139,7 +140,7 @@ describe('reopening', () => {
     beforeEach(async () => {
       services = await closeJune();
       services.keyValueStore.shouldFail = isWriteCall;
-      await confirmReopen();
+      await confirmAction('Reopen');
       await pressButton('No, remove the payment');
     });
 

@@ -5,7 +5,7 @@ import { openTab, pressButton } from '../../steps';
 
 const MAX_TAP_COUNT = 8;
 
-function createWorkforce(helperCount, getOverrides) {
+function createHelpers(helperCount, getOverrides) {
   return Array.from({ length: helperCount }, (_, index) =>
     createHelper({ id: `helper-${index}`, name: `Helper ${index}`, ...getOverrides(index) }),
   );
@@ -15,8 +15,15 @@ function createPresentEntries(helpers, startDate, endDate) {
   return helpers.flatMap(({ id }) => createEntries('present', startDate, endDate, id));
 }
 
-/** Presses each button once, and returns the tap count with what the payday stored and shared. */
-async function runPayday({ services }, buttonNames) {
+/** Presses `initialButtonNames`, closes `periodCount` periods and shares their payslips as a PDF. */
+async function runPayday({ services }, initialButtonNames, periodCount) {
+  const buttonNames = [
+    ...initialButtonNames,
+    'Close & save',
+    `Close & save ${periodCount} periods`,
+    'Share payslips',
+    /^PDF/,
+  ];
   for (const buttonName of buttonNames) await pressButton(buttonName);
   const { salaryRecords, payments } = await readStoredDataset(services);
   return {
@@ -31,7 +38,7 @@ async function runPayday({ services }, buttonNames) {
 }
 
 test('a manager fixes, closes, pays and shares June for 60 helpers within 8 taps', async () => {
-  const helpers = createWorkforce(60, (index) => ({
+  const helpers = createHelpers(60, (index) => ({
     location: `Site ${index % 8}`,
     payType: 'monthly',
     rate: 9000_00,
@@ -39,14 +46,11 @@ test('a manager fixes, closes, pays and shares June for 60 helpers within 8 taps
   const attendanceEntries = createPresentEntries(helpers, '2026-06-01', '2026-06-29');
   const app = await renderApp({ helpers, attendanceEntries, currentDate: '2026-07-01' });
 
-  const { tapCount, ...outcome } = await runPayday(app, [
-    'Pay due, June 2026 · 60 helpers',
-    'Mark all present',
-    'Close & save',
-    'Close & save 60 periods',
-    'Share payslips',
-    /^PDF/,
-  ]);
+  const { tapCount, ...outcome } = await runPayday(
+    app,
+    ['Pay due, June 2026 · 60 helpers', 'Mark all present'],
+    60,
+  );
 
   expect(outcome).toEqual({
     netAmounts: Array(60).fill(9000_00),
@@ -57,20 +61,14 @@ test('a manager fixes, closes, pays and shares June for 60 helpers within 8 taps
 });
 
 describe('a shop with 25 daily workers', () => {
-  const helpers = createWorkforce(25, () => ({ rate: 500_00, weeklyOff: 0 }));
+  const helpers = createHelpers(25, () => ({ rate: 500_00, weeklyOff: 0 }));
 
   test('pays its first Saturday from "Since last close" within 8 taps', async () => {
     const attendanceEntries = createPresentEntries(helpers, '2026-06-01', '2026-06-06');
     const app = await renderApp({ helpers, attendanceEntries, currentDate: '2026-06-06' });
 
     await openTab('Reports');
-    const { tapCount: buttonTapCount, ...outcome } = await runPayday(app, [
-      'Since last close',
-      'Close & save',
-      'Close & save 25 periods',
-      'Share payslips',
-      /^PDF/,
-    ]);
+    const { tapCount: buttonTapCount, ...outcome } = await runPayday(app, ['Since last close'], 25);
 
     expect(outcome).toEqual({
       netAmounts: Array(25).fill(3000_00),
@@ -90,13 +88,11 @@ describe('a shop with 25 daily workers', () => {
       currentDate: '2026-06-13',
     });
 
-    const { tapCount, ...outcome } = await runPayday(app, [
-      'Pay due, 7–13 Jun 2026 · 25 helpers',
-      'Close & save',
-      'Close & save 25 periods',
-      'Share payslips',
-      /^PDF/,
-    ]);
+    const { tapCount, ...outcome } = await runPayday(
+      app,
+      ['Pay due, 7–13 Jun 2026 · 25 helpers'],
+      25,
+    );
 
     expect(outcome).toEqual({
       netAmounts: Array(25).fill(3000_00),

@@ -8,7 +8,7 @@ import { renderApp } from '../../renderApp';
 import { pressButton } from '../../steps';
 
 /** Asha left on 15 June, having earned 4,500.00. */
-async function openFinalSettlement(adjustments: Adjustment[] = []) {
+async function renderFinalSettlement(adjustments: Adjustment[] = []) {
   await renderApp({
     helpers: [
       createHelper({ payType: 'monthly', rate: 9000_00, archived: true, endDate: '2026-06-15' }),
@@ -20,13 +20,13 @@ async function openFinalSettlement(adjustments: Adjustment[] = []) {
   await pressButton('Final settlement');
 }
 
-async function closeAndGoBack() {
+async function closeFinalSettlement() {
   await pressButton('Close & save');
   await pressButton('Back');
 }
 
 test('an instalment advance is recovered in full', async () => {
-  await openFinalSettlement([
+  await renderFinalSettlement([
     createAdjustment({ amount: 3000_00, recovery: 'instalment', instalment: 500_00 }),
   ]);
 
@@ -34,29 +34,29 @@ test('an instalment advance is recovered in full', async () => {
 });
 
 test('a bonus dated after the last working day is paid', async () => {
-  await openFinalSettlement([createAdjustment({ kind: 'bonus', date: '2026-06-20' })]);
+  await renderFinalSettlement([createAdjustment({ kind: 'bonus', date: '2026-06-20' })]);
 
   expect(getFigure('net-pay')).toHaveTextContent('₹5,500.00');
 });
 
 test('the close states what will still be owed', async () => {
-  await openFinalSettlement([createAdjustment({ amount: 6000_00 })]);
+  await renderFinalSettlement([createAdjustment({ amount: 6000_00 })]);
 
   expect(screen.getByText(/^Asha will still owe you ₹1,500.00/)).toBeOnTheScreen();
 });
 
 test('Helper Detail shows what is still owed afterwards', async () => {
-  await openFinalSettlement([createAdjustment({ amount: 6000_00 })]);
+  await renderFinalSettlement([createAdjustment({ amount: 6000_00 })]);
 
-  await closeAndGoBack();
+  await closeFinalSettlement();
 
   expect(screen.getByLabelText('Advance balance: ₹1,500.00, Owed to you')).toBeOnTheScreen();
 });
 
 describe('a bonus added after the final settlement', () => {
   beforeEach(async () => {
-    await openFinalSettlement();
-    await closeAndGoBack();
+    await renderFinalSettlement();
+    await closeFinalSettlement();
     await addAdjustment('Bonus', '700');
   });
 

@@ -1,15 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getChipText, openAttendanceSheet } from '../../attendanceSteps';
+import { getChipText, openAttendanceSheet, saveStatus } from '../../attendanceSteps';
 import { createEntries, createHelper } from '../../builders';
 import { closeDates } from '../../ledgerSteps';
 import { renderApp } from '../../renderApp';
 import { openTab, pickDate, pressButton, selectOption, toggleSwitch } from '../../steps';
 
-async function saveStatus(label: string) {
+async function markSelectedDay(label: string) {
   await openAttendanceSheet();
-  await selectOption(label);
-  await pressButton('Save');
+  await saveStatus(label);
 }
 
 async function markRange(label: string, startDate: string, endDate: string) {
@@ -35,9 +34,9 @@ test('25 present days and 2 half days of 9,000 a month pay 7,800', async () => {
     ],
   });
 
-  await saveStatus('Half day');
+  await markSelectedDay('Half day');
   await pressButton('Previous day');
-  await saveStatus('Half day');
+  await markSelectedDay('Half day');
 
   expect(await readNetPay()).toBe('Net pay: ₹7,800.00');
 });
@@ -48,7 +47,7 @@ test('5 present days and 1 holiday at 500 a day pay 3,000', async () => {
     attendanceEntries: createEntries('present', '2026-06-01', '2026-06-05'),
   });
 
-  await saveStatus('Holiday');
+  await markSelectedDay('Holiday');
 
   expect(await readNetPay()).toBe('Net pay: ₹3,000.00');
 });
@@ -56,7 +55,7 @@ test('5 present days and 1 holiday at 500 a day pay 3,000', async () => {
 test.each(['Half day', 'Holiday'])('Today shows the status %s', async (label) => {
   await renderApp({ helpers: [createHelper()] });
 
-  await saveStatus(label);
+  await markSelectedDay(label);
 
   expect(getChipText()).toBe(label);
 });

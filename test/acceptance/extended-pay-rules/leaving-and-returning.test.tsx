@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressDayCell } from '../../attendanceSteps';
+import { pressDayCell, saveStatus } from '../../attendanceSteps';
 import { createAdjustment, createEntries, createHelper } from '../../builders';
 import { openEditHelperForm } from '../../helperSteps';
 import { renderApp } from '../../renderApp';
-import { openTab, pickDate, pressButton, selectOption } from '../../steps';
+import { confirmAction, openTab, pickDate, pressButton } from '../../steps';
 
 /** On 30 June. Asha earns 30,000 a month with Sundays off, and was present from 1 to 15 June. */
 async function renderEditForm({ helperFields, adjustments = [] } = {}) {
@@ -76,13 +76,11 @@ test('after a return on 25 June, Sunday 28 June is paid and Sunday 21 June is no
 
 test('a return recorded as 30 June is corrected by marking 25 June', async () => {
   await renderEditForm({ helperFields: { archived: true, endDate: '2026-06-15' } });
-  await pressButton('Restore');
-  await pressButton('Restore');
+  await confirmAction('Restore');
 
   await pressDayCell('2026-06-25');
   await pressButton('Move return date');
-  await selectOption('Present');
-  await pressButton('Save');
+  await saveStatus('Present');
 
   // 1 to 15 June, 25 June and Sunday 28 June.
   expect(screen.getByTestId('pay-estimate')).toHaveTextContent(/₹17,000.00/);

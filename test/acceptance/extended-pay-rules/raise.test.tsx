@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEntries, createHelper, createSalaryRecord } from '../../builders';
-import { openEditHelperForm } from '../../helperSteps';
+import { confirmEffectiveDate, openEditHelperForm } from '../../helperSteps';
 import { renderApp } from '../../renderApp';
 import { openTab, pickDate, pressButton, selectOption, typeInField } from '../../steps';
 
@@ -17,16 +17,15 @@ async function enterRaiseTo36000(options) {
   await pressButton('Save');
 }
 
-async function openReports() {
+async function returnToReports() {
   await pressButton('Back');
   await openTab('Reports');
 }
 
 test('a raise from 22 June pays 21 days at the old rate and 9 at the new one', async () => {
   await enterRaiseTo36000({ currentDate: '2026-06-30' });
-  await pickDate('First day of the new pay', '2026-06-22');
-  await pressButton('Save new pay');
-  await openReports();
+  await confirmEffectiveDate('2026-06-22');
+  await returnToReports();
 
   expect(screen.getByLabelText(/₹21,000.00, .*₹30,000.00 ÷ 30 × 21/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/₹10,800.00, .*₹36,000.00 ÷ 30 × 9/)).toBeOnTheScreen();
@@ -34,8 +33,7 @@ test('a raise from 22 June pays 21 days at the old rate and 9 at the new one', a
 
 test('a later change of the weekly off does not move the raise back', async () => {
   await enterRaiseTo36000({ currentDate: '2026-06-30' });
-  await pickDate('First day of the new pay', '2026-06-22');
-  await pressButton('Save new pay');
+  await confirmEffectiveDate('2026-06-22');
   await pressButton('Edit');
   await selectOption('Tuesday');
   await pressButton('Save');
@@ -47,7 +45,7 @@ test('a later change of the weekly off does not move the raise back', async () =
 test('a raise entered on 1 July leaves open June unchanged by default', async () => {
   await enterRaiseTo36000({ currentDate: '2026-07-01' });
   await pressButton('Save new pay');
-  await openReports();
+  await returnToReports();
   await pressButton(/^Previous/);
 
   expect(screen.getByLabelText('Net pay: ₹30,000.00')).toBeOnTheScreen();
@@ -57,7 +55,7 @@ test('"From the start" corrects open June', async () => {
   await enterRaiseTo36000({ currentDate: '2026-07-01' });
   await selectOption('From the start');
   await pressButton('Save new pay');
-  await openReports();
+  await returnToReports();
   await pressButton(/^Previous/);
 
   expect(screen.getByLabelText('Net pay: ₹36,000.00')).toBeOnTheScreen();
@@ -65,8 +63,7 @@ test('"From the start" corrects open June', async () => {
 
 test("the Helpers list shows today's rate until a scheduled raise begins", async () => {
   await enterRaiseTo36000({ currentDate: '2026-06-30' });
-  await pickDate('First day of the new pay', '2026-07-01');
-  await pressButton('Save new pay');
+  await confirmEffectiveDate('2026-07-01');
   await pressButton('Back');
 
   expect(screen.getByText('₹30,000.00 a month')).toBeOnTheScreen();
@@ -78,8 +75,11 @@ describe('a change from a day of closed June', () => {
     await pickDate('First day of the new pay', '2026-06-22');
   });
 
-  test('is refused with the cause', () => {
+  test('shows the last closed date', () => {
     expect(screen.getByText(/^Pay is closed up to 30 Jun 2026/)).toBeOnTheScreen();
+  });
+
+  test('cannot be saved', () => {
     expect(screen.getByRole('button', { name: 'Save new pay' })).toBeDisabled();
   });
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createHelper } from '../../builders';
-import { openEditHelperForm, openHelperDetail } from '../../helperSteps';
+import { confirmEffectiveDate, openEditHelperForm, openHelperDetail } from '../../helperSteps';
 import { renderApp, restartApp } from '../../renderApp';
-import { pickDate, pressButton, typeInField } from '../../steps';
+import { pressButton, typeInField } from '../../steps';
 import {
   addInstalmentAdvance,
   confirmPayday,
@@ -56,7 +56,7 @@ async function correctUnpaidLeaveInJune() {
   await restartApp({ currentDate: '2026-07-03' });
   await openHelperDetail('Asha');
   await pressButton('Previous month');
-  await correctPaidDay(/, 17 June 2026/, 'Present');
+  await correctPaidDay('2026-06-17', 'Present');
   expect(screen.getByText('Already paid ₹9,800.00, due ₹400.00')).toBeOnTheScreen();
   await pressButton('Close & save');
 }
@@ -66,8 +66,7 @@ async function payJulyWithRaise() {
   await openEditHelperForm('Asha');
   await typeInField('Rate per month', '13,500');
   await pressButton('Save');
-  await pickDate('First day of the new pay', '2026-07-16');
-  await pressButton('Save new pay');
+  await confirmEffectiveDate('2026-07-16');
   await restartAndMarkDays('2026-07-02', '2026-08-01', getStatus);
   await openPayday();
   // Asha: 12,000 ÷ 31 × 15 + 13,500 ÷ 31 × 16 − 2,000. Ramesh: 18,000 + 300 − 3,000.

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { getDayOfMonth } from '../../../src/core/dates/calendar';
 import { createAdjustment, createHelper } from '../../builders';
-import { openEditHelperForm } from '../../helperSteps';
+import { confirmEffectiveDate, openEditHelperForm } from '../../helperSteps';
 import { renderApp, restartApp } from '../../renderApp';
-import { pickDate, pressButton, selectOption, toggleCheckbox, typeInField } from '../../steps';
+import { pressButton, selectOption, toggleCheckbox, typeInField } from '../../steps';
 import { confirmPayday, openPayday, restartAndMarkDays, sumSalariesCsv } from './payrollSteps';
 
 const PAY_TERMS = [
@@ -54,8 +54,7 @@ async function payJulyWithPayTypeChange() {
   await selectOption('Monthly');
   await typeInField('Rate per month', '15000');
   await pressButton('Save');
-  await pickDate('First day of the new pay', '2026-07-16');
-  await pressButton('Save new pay');
+  await confirmEffectiveDate('2026-07-16');
   await restartAndMarkDays('2026-07-02', '2026-08-01', getStatus);
   await openPayday();
   expect(await confirmPayday()).toBe('₹7,49,937.91');

@@ -8,6 +8,8 @@ import { isEmployedOn } from '../../../src/core/helpers/employment';
 import type { DayStatus, Helper } from '../../../src/core/schema';
 import { commitAttendanceEdits } from '../../../src/state/commands/attendance';
 import { runCommand } from '../../../src/state/runCommand';
+import { pressDayCell, saveStatus } from '../../attendanceSteps';
+import { getLastSharedFile } from '../../backupFiles';
 import { unwrapResult } from '../../builders';
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { openHelperDetail } from '../../helperSteps';
@@ -48,13 +50,12 @@ export async function addInstalmentAdvance(
   await pressButton('Back');
 }
 
-/** From Helper Detail, reopens the paid period that contains the day, and ends on its close. */
-export async function correctPaidDay(dayName: RegExp, statusLabel: string) {
-  await pressButton(dayName);
+/** From Helper Detail, reopens the paid period that contains `date`, and ends on Close Period. */
+export async function correctPaidDay(date: string, statusLabel: string) {
+  await pressDayCell(date);
   await pressButton('Reopen');
   await pressButton('Yes, keep the payment');
-  await selectOption(statusLabel);
-  await pressButton('Save');
+  await saveStatus(statusLabel);
   await pressButton('Close period');
 }
 
@@ -71,10 +72,10 @@ export async function confirmPayday() {
 }
 
 /** Shares the shown report's salaries CSV, and returns the sum of its lines in minor units. */
-export async function sumSalariesCsv({ sharing }: FakeServices) {
+export async function sumSalariesCsv(services: FakeServices) {
   await pressButton('Share');
   await pressButton(/^Salaries CSV/);
-  const [{ content }] = sharing.shareFile.mock.lastCall!;
+  const { content } = getLastSharedFile(services);
   const rows = parse<{ Amount: string }>(content, { header: true }).data;
   return sumBy(rows, (row) => Number(row.Amount.replace(/[.,]/, '')));
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getDayOfMonth, shiftDate } from '../../../src/core/dates/calendar';
-import { createHelper, createSettings, INDIAN_LOCALE } from '../../builders';
+import { createHelper, createSettings, DECIMAL_COMMA_LOCALE } from '../../builders';
 import { openHelperDetail, openNewHelperForm } from '../../helperSteps';
 import { renderApp, restartApp } from '../../renderApp';
 import { openTab, pressButton, selectOption, toggleCheckbox, typeInField } from '../../steps';
@@ -14,12 +14,7 @@ import {
   sumSalariesCsv,
 } from './payrollSteps';
 
-const GERMAN_LOCALE = {
-  ...INDIAN_LOCALE,
-  regionCode: 'DE',
-  decimalSeparator: ',',
-  groupSeparator: '.',
-};
+const GERMAN_LOCALE = { ...DECIMAL_COMMA_LOCALE, regionCode: 'DE' };
 const WORKERS = Array.from({ length: 25 }, (_, index) =>
   createHelper({
     id: String(index),
@@ -85,7 +80,7 @@ async function payAugustWithOverpayment() {
 
   await restartApp({ currentDate: '2026-08-10' });
   await openHelperDetail('Worker 0');
-  await correctPaidDay(/, 7 August 2026/, 'Absent');
+  await correctPaidDay('2026-08-07', 'Absent');
   expect(screen.getByText('Already paid €375,00, overpaid by €62,50')).toBeOnTheScreen();
   await pressButton('Close & save');
   // A net pay of 9.629,77 less the overpayment.

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBackupText, getLastSharedFile, mockPickedFile } from '../../../test/backupFiles';
+import { createBackupText, getLastSharedFile } from '../../../test/backupFiles';
 import { createEntries, createHelper } from '../../../test/builders';
 import { createSeededServices, readStoredDataset } from '../../../test/createTestRuntime';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, typeInField } from '../../../test/steps';
+import { confirmErase, pickBackupFile } from '../../../test/settingsSteps';
+import { pressButton } from '../../../test/steps';
 import { truncateStoredValue } from '../../../test/truncateStoredValue';
 
 async function createStoreWithThreeDays() {
@@ -15,7 +16,7 @@ async function createStoreWithThreeDays() {
   return keyValueStore;
 }
 
-async function startWithDamagedDay() {
+async function renderWithCorruptedDay() {
   const keyValueStore = await createStoreWithThreeDays();
   truncateStoredValue(keyValueStore, 'attendance/2026-06-30');
   return (await renderApp({ keyValueStore, currentDate: '2026-06-30' })).services;
@@ -38,23 +39,22 @@ test('Retry opens the app once a read failure has passed', async () => {
 });
 
 test('Retry says when the data is still unreadable', async () => {
-  await startWithDamagedDay();
+  await renderWithCorruptedDay();
   await pressButton('Retry');
   expect(screen.getByText("Still can't open your data.")).toBeOnTheScreen();
 });
 
 test('the export of readable data says what is left out', async () => {
-  await startWithDamagedDay();
+  await renderWithCorruptedDay();
   await pressButton(/^Export readable data/);
   expect(screen.getByText('Attendance on 30 Jun 2026.')).toBeOnTheScreen();
 });
 
 test('the export of readable data restores the undamaged days', async () => {
-  const services = await startWithDamagedDay();
+  const services = await renderWithCorruptedDay();
   await pressButton(/^Export readable data/);
   await pressButton('Export');
-  mockPickedFile(services, getLastSharedFile(services).content);
-  await pressButton(/^Restore from backup/);
+  await pickBackupFile(services, getLastSharedFile(services).content);
   await pressButton('Replace my data');
   expect((await readStoredDataset(services)).attendanceEntries).toMatchObject([
     { date: '2026-06-28' },
@@ -63,17 +63,14 @@ test('the export of readable data restores the undamaged days', async () => {
 });
 
 test('restoring a backup opens the app', async () => {
-  const services = await startWithDamagedDay();
-  mockPickedFile(services, createBackupText({ helpers: [createHelper({ name: 'Ravi' })] }));
-  await pressButton(/^Restore from backup/);
+  const services = await renderWithCorruptedDay();
+  await pickBackupFile(services, createBackupText({ helpers: [createHelper({ name: 'Ravi' })] }));
   await pressButton('Replace my data');
   expect(screen.getByRole('button', { name: 'Ravi: Unmarked' })).toBeOnTheScreen();
 });
 
 test('erasing opens an empty app', async () => {
-  await startWithDamagedDay();
-  await pressButton(/^Erase all data/);
-  await typeInField('Type ERASE to confirm', 'ERASE');
-  await pressButton('Erase everything');
+  await renderWithCorruptedDay();
+  await confirmErase();
   expect(screen.getByText('No helpers yet')).toBeOnTheScreen();
 });
