@@ -19,7 +19,6 @@ import { HISTORY_CHUNK_SIZE, listKeys, readTexts } from './storeAccess';
 import {
   excludeHelpers,
   parseValue,
-  selectSchema,
   type StoredAttendanceDay,
   storedAttendanceDaySchema,
 } from './storedValues';
@@ -54,11 +53,10 @@ async function readItems<T>(
   if (ids.length === 0) return [];
   const getKey = (id: string): string => getItemKey(generation, name, id);
   const texts = await readTexts(store, ids.map(getKey));
-  const selectedSchema = selectSchema(schema, texts);
   return ids.map((id, index) =>
     texts[index] === null && createEmptyValue
       ? createEmptyValue(id)
-      : parseValue(selectedSchema, getKey(id), texts[index]),
+      : parseValue(schema, getKey(id), texts[index]),
   );
 }
 

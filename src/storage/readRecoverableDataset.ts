@@ -25,7 +25,6 @@ import { listKeys, readTexts } from './storeAccess';
 import {
   excludeHelpers,
   metadataSchema,
-  selectSchema,
   storedAttendanceDaySchema,
   storedHelpersSchema,
   tryParseValue,
@@ -48,7 +47,7 @@ async function tryReadValue<T>(
   schema: z.ZodType<T>,
 ): Promise<T | undefined> {
   const texts = await captureFailure(() => readTexts(store, [key]));
-  return texts.ok ? tryParseValue(selectSchema(schema, texts.value), texts.value[0]) : undefined;
+  return texts.ok ? tryParseValue(schema, texts.value[0]) : undefined;
 }
 
 /** Without metadata, returns the largest generation whose last transaction was committed. */

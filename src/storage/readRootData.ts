@@ -9,7 +9,6 @@ import { listKeys, readTexts } from './storeAccess';
 import {
   metadataSchema,
   parseValue,
-  selectSchema,
   storedClosedRangesSchema,
   storedHelpersSchema,
   storedPendingActionsSchema,
@@ -39,7 +38,7 @@ export async function openGeneration(
 
   function parseRootValue<T>(name: RootName, schema: z.ZodType<T>): T {
     const text = texts[ROOT_NAMES.indexOf(name)];
-    return parseValue(selectSchema(schema, [text]), getRootKey(generation, name), text);
+    return parseValue(schema, getRootKey(generation, name), text);
   }
 
   const { helpers, deletedHelperIds } = parseRootValue('helpers', storedHelpersSchema);

@@ -1,7 +1,6 @@
 // The schemas of the stored values that wrap core records, and their validation.
 import { z } from 'zod';
 
-import { sumBy } from '../core/collections';
 import { memoizeByIdentity } from '../core/memoize';
 import {
   attendanceEntrySchema,
@@ -37,21 +36,8 @@ export const storedAttendanceDaySchema = z.object({
 
 export type StoredAttendanceDay = z.infer<typeof storedAttendanceDaySchema>;
 
-// A compiled schema validates about six times as fast, but compiling takes a few milliseconds,
-// which exceeds the time saved on short values.
-const MIN_TEXT_LENGTH_TO_COMPILE = 4000;
+// A compiled schema validates about six times as fast. Each is compiled on first use.
 const compileSchema = memoizeByIdentity((schema: z.ZodType) => z.compile(schema));
-
-/** Returns `schema`, compiled when the total length of `texts` makes that faster. */
-export function selectSchema<T>(
-  schema: z.ZodType<T>,
-  texts: readonly (string | null | undefined)[],
-): z.ZodType<T> {
-  const totalLength = sumBy(texts, (text) => text?.length ?? 0);
-  return totalLength < MIN_TEXT_LENGTH_TO_COMPILE
-    ? schema
-    : (compileSchema(schema) as z.ZodType<T>);
-}
 
 /** Returns undefined when `text` is missing, is not JSON or fails `schema`. */
 export function tryParseValue<T>(
@@ -60,7 +46,7 @@ export function tryParseValue<T>(
 ): T | undefined {
   if (!text) return undefined;
   try {
-    return schema.parse(JSON.parse(text));
+    return compileSchema(schema).parse(JSON.parse(text)) as T;
   } catch {
     return undefined;
   }
