@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { describeCoverage, listHelpers } from '../../core/payslip/coverage';
+import { describeCoverage, listDistinctHelpers } from '../../core/payslip/coverage';
 import { getPayslipLanguageName } from '../../core/payslip/languages';
 import type { PayslipSource } from '../../core/payslip/payslip';
 import type { Helper } from '../../core/schema';
@@ -31,7 +31,7 @@ export function ShareSheet({ sources, onClose, children }: ShareSheetProps): Rea
   // Null selects each helper's `payslipLanguage`.
   const [languageOverride, setLanguageOverride] = useState<'en' | null>(null);
   const request = { sources, language: languageOverride ?? undefined };
-  const helpers = listHelpers(sources);
+  const helpers = listDistinctHelpers(sources);
 
   return (
     <BottomSheet title="Share" subtitle={describeCoverage(sources)} onClose={onClose}>

@@ -5,7 +5,7 @@ import type { DateRange, Helper } from '../schema';
 import type { PayslipSource } from './payslip';
 
 /** Lists each helper once, however many periods `sources` holds for them. */
-export function listHelpers(sources: readonly PayslipSource[]): Helper[] {
+export function listDistinctHelpers(sources: readonly PayslipSource[]): Helper[] {
   return [...new Map(sources.map(({ helper }) => [helper.id, helper])).values()];
 }
 
@@ -30,5 +30,5 @@ export function getCoveredRange(sources: readonly PayslipSource[]): DateRange {
 
 /** Returns "June 2026 · 3 helpers". */
 export function describeCoverage(sources: readonly PayslipSource[]): string {
-  return `${formatDateRange(getCoveredRange(sources))} · ${describeHelpers(listHelpers(sources))}`;
+  return `${formatDateRange(getCoveredRange(sources))} · ${describeHelpers(listDistinctHelpers(sources))}`;
 }

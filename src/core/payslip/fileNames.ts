@@ -1,6 +1,6 @@
 import { formatDateRange } from '../dates/formatDate';
 import type { DateRange, Helper } from '../schema';
-import { getCoveredRange, listHelpers } from './coverage';
+import { getCoveredRange, listDistinctHelpers } from './coverage';
 import type { PayslipSource } from './payslip';
 
 const NON_WORD_CHARACTERS = /[^\p{L}\p{M}\p{N}]+/u;
@@ -30,5 +30,5 @@ export function buildSourcesFileName(
   extension: FileNameInput['extension'],
 ): string {
   const range = getCoveredRange(sources);
-  return buildFileName({ title, helpers: listHelpers(sources), range, extension });
+  return buildFileName({ title, helpers: listDistinctHelpers(sources), range, extension });
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { groupHelpersByLocation } from '../helpers/helperLists';
-import { listHelpers } from './coverage';
+import { listDistinctHelpers } from './coverage';
 import type { PayslipSource } from './payslip';
 
 export interface SourceGroup<Source extends PayslipSource> {
@@ -14,7 +14,7 @@ export function groupByLocation<Source extends PayslipSource>(
   sources: readonly Source[],
 ): SourceGroup<Source>[] {
   const sourcesByHelperId = groupBy(sources, (source) => source.helper.id);
-  return groupHelpersByLocation(listHelpers(sources)).map(({ key, location, helpers }) => {
+  return groupHelpersByLocation(listDistinctHelpers(sources)).map(({ key, location, helpers }) => {
     const groupSources = helpers.flatMap((helper) => sourcesByHelperId.get(helper.id) ?? []);
     return { key, title: location ?? 'No location', sources: groupSources };
   });

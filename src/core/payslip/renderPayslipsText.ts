@@ -6,7 +6,7 @@ import {
   type SummaryGroup,
   type SummarySheet,
 } from './buildSummarySheet';
-import { listHelpers } from './coverage';
+import { listDistinctHelpers } from './coverage';
 import type { DocumentOptions, Payslip, PayslipRow, PayslipSource } from './payslip';
 
 const PAYSLIP_SEPARATOR = '\n\n――――――――\n\n';
@@ -67,7 +67,7 @@ export function renderPayslipsText(
   sources: readonly PayslipSource[],
   options: DocumentOptions,
 ): string {
-  if (listHelpers(sources).length > 1)
+  if (listDistinctHelpers(sources).length > 1)
     return renderSummarySheet(buildSummarySheet(sources, options));
   return sources
     .map((source) => renderPayslip(buildPayslip(source, options)))

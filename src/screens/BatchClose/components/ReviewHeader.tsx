@@ -11,7 +11,7 @@ import { PaymentDetailsFields } from '../../../components/salary/PaymentDetailsF
 import { UnmarkedDaysBanner } from '../../../components/salary/UnmarkedDaysBanner';
 import { SPACING } from '../../../constants/tokens';
 import { sumBy } from '../../../core/collections';
-import { describeHelpers, listHelpers } from '../../../core/payslip/coverage';
+import { describeHelpers, listDistinctHelpers } from '../../../core/payslip/coverage';
 import type { OpenReportItem } from '../../../core/reports/calculateReport';
 import { isRunningItem, listPaidAmounts } from '../../../core/reports/reportItems';
 import { formatCount } from '../../../core/text';
@@ -50,7 +50,7 @@ export function ReviewHeader({
       <HeroCard
         title="To pay"
         figure={formatMoney(dueTotal)}
-        caption={describeHelpers(listHelpers(selectedItems))}
+        caption={describeHelpers(listDistinctHelpers(selectedItems))}
       >
         {paidTotal > 0 ? (
           <>
