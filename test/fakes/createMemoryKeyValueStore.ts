@@ -1,3 +1,4 @@
+import { exceedsByteCount } from '../../src/core/text';
 import type { KeyValueStore } from '../../src/storage/keyValueStore';
 
 // The limits of SQLite on Android 11.
@@ -53,7 +54,7 @@ export function createMemoryKeyValueStore(initialValues: Record<string, string> 
     async setMany(entries) {
       recordCall('setMany', Object.keys(entries));
       for (const [key, value] of Object.entries(entries)) {
-        if (new TextEncoder().encode(value).length > MAX_VALUE_BYTE_COUNT) {
+        if (exceedsByteCount(value, MAX_VALUE_BYTE_COUNT)) {
           throw new Error(`the value of ${key} exceeds ${MAX_VALUE_BYTE_COUNT} bytes`);
         }
       }
