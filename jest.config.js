@@ -27,6 +27,8 @@ const platformProjects = ['android', 'ios'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
+  // Animations and toasts advance only inside act(), and no frame callback outlives its test file.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/failOnConsoleWarnings.ts', '<rootDir>/test/setup.ts'],

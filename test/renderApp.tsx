@@ -9,11 +9,6 @@ const ANIMATION_DURATION_MS = 300;
 
 let mountedRuntime: TestRuntime | undefined;
 
-/** Animations and toasts then advance only inside act(), however slow the machine is. */
-export function enableFakeTimers() {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
-}
-
 /** Waits for the queued commands, and for the loads that the resulting renders queue in turn. */
 export async function waitUntilIdle() {
   let previousData;
@@ -33,7 +28,6 @@ export async function renderApp(options: TestOptions = {}) {
 
 /** As `renderApp`, for services that the test has prepared, such as with pending widget taps. */
 export async function mountApp(services: TestRuntime['services']) {
-  enableFakeTimers();
   mountedRuntime = getRuntime(services) as TestRuntime;
   await render(<App services={services} />);
   await waitUntilIdle();

@@ -7,12 +7,11 @@ import { ThemeProvider } from '../src/components/theme/ThemeProvider';
 import type { ThemePreference } from '../src/core/schema';
 import { RuntimeContext } from '../src/hooks/useRuntime';
 import { createTestRuntime } from './createTestRuntime';
-import { enableFakeTimers, waitUntilIdle } from './renderApp';
+import { waitUntilIdle } from './renderApp';
 
 /** Mounts `element` inside the providers of the app, without a navigator. */
 export async function renderComponent(element: ReactNode, preference: ThemePreference = 'light') {
   const runtime = await createTestRuntime();
-  enableFakeTimers();
   await render(
     <GestureHandlerRootView>
       <RuntimeContext value={runtime}>

@@ -88,7 +88,6 @@ describe('RepeatedTapGuard', () => {
   }
 
   beforeEach(async () => {
-    jest.useFakeTimers();
     await render(<RepeatedTapGuard />);
   });
 
