@@ -36,4 +36,9 @@ const platformProjects = ['android', 'ios'].map((platform) => ({
   modulePathIgnorePatterns,
 }));
 
-module.exports = { testTimeout: 120000, projects: [nodeProject, ...platformProjects] };
+module.exports = {
+  testTimeout: 120000,
+  // Each UI test file loads the whole app, so a worker is restarted before its heap grows large.
+  workerIdleMemoryLimit: '800MB',
+  projects: [nodeProject, ...platformProjects],
+};
